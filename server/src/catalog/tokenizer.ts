@@ -1,0 +1,79 @@
+import { CITY_NAMES_BY_KEY, SKILL_NAMES_BY_KEY, toCatalogKey } from './catalog.js';
+
+export const REMOTE_TERM = 'remote';
+const MAX_PHRASE_WORD_COUNT = 5;
+const STOP_WORDS = new Set(['job', 'jobs', 'opening', 'openings', 'in', 'at', 'for', 'with']);
+
+// PostgreSQL's own parser is not used, because it reduces C++ and C# to `c` and drops `IT`.
+const WORD_PATTERN = new RegExp(
+  [
+    /\.net\b/,
+    // An abbreviation such as R&D or AT&T.
+    /\b[a-z]{1,2}&[a-z]\b/,
+    // The length limit keeps every word below PostgreSQL's maximum lexeme size.
+    /[\p{L}\p{N}][\p{L}\p{M}\p{N}]{0,99}(?:\+\+|#)?/u,
+    /\p{Extended_Pictographic}/u,
+  ]
+    .map((pattern) => pattern.source)
+    .join('|'),
+  'gu',
+);
+
+/** A phrase never spans this punctuation. */
+const CLAUSE_SEPARATOR_PATTERN = /[\n,;:|()•·]|[.!?]\s/;
+
+/** Maps the key of each known spelling to its search terms. Only a region has more than one. */
+export const TERMS_BY_KEY: ReadonlyMap<string, readonly string[]> = new Map<string, readonly string[]>([
+  ...['frontend', 'backend', 'fullstack', 'devops', 'it', 'qa'].map((term) => [term, [term]] as const),
+  ...[REMOTE_TERM, 'workfromhome', 'wfh'].map((key) => [key, [REMOTE_TERM]] as const),
+  ...[...SKILL_NAMES_BY_KEY].map(([key, name]) => [key, [toCatalogKey(name)]] as const),
+  ...[...CITY_NAMES_BY_KEY].map(([key, names]) => [key, names.map(toCatalogKey)] as const),
+]);
+
+/** Lower-cases `text`, removes Latin diacritics and invisible characters, and returns its words. */
+export function splitWords(text: string): string[] {
+  const normalizedText = text
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f]|\p{Cf}/gu, '')
+    .toLowerCase();
+  return normalizedText.match(WORD_PATTERN) ?? [];
+}
+
+export function findKnownTerms(words: string[]): readonly string[] | undefined {
+  // Without this check, "in design" would be read as InDesign.
+  return words.some((word) => STOP_WORDS.has(word)) ? undefined : TERMS_BY_KEY.get(toCatalogKey(words.join('')));
+}
+
+/**
+ * Splits `text` into the longest known phrases and single other words, without stop words:
+ * "React Native jobs in Pune" gives `[['react', 'native'], ['pune']]`.
+ */
+export function splitPhrases(text: string): string[][] {
+  return splitClauses(text).flatMap((words) => {
+    const phrases: string[][] = [];
+    let wordIndex = 0;
+    while (wordIndex < words.length) {
+      const phrase = findKnownPhrasesAt(words, wordIndex).at(-1) ?? words.slice(wordIndex, wordIndex + 1);
+      phrases.push(phrase);
+      wordIndex += phrase.length;
+    }
+    return phrases.filter((phrase) => !STOP_WORDS.has(phrase.join(' ')));
+  });
+}
+
+/** Returns every known phrase of two or more words, including overlapping ones as in "REST API testing". */
+export function findMultiwordPhrases(text: string): string[][] {
+  return splitClauses(text).flatMap((words) => words.flatMap((_word, index) => findKnownPhrasesAt(words, index)));
+}
+
+function splitClauses(text: string): string[][] {
+  return text.split(CLAUSE_SEPARATOR_PATTERN).map(splitWords);
+}
+
+/** Returns the known phrases of two or more words that start at `startIndex`, shortest first. */
+function findKnownPhrasesAt(words: string[], startIndex: number): string[][] {
+  const followingWords = words.slice(startIndex, startIndex + MAX_PHRASE_WORD_COUNT);
+  return followingWords
+    .map((_word, index) => followingWords.slice(0, index + 1))
+    .filter((phrase) => phrase.length > 1 && findKnownTerms(phrase));
+}

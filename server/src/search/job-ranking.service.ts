@@ -1,0 +1,82 @@
+import { Injectable } from '@nestjs/common';
+import { and, desc, type SQL, sql } from 'drizzle-orm';
+import { SkillsService } from '../catalog/skills.service.js';
+import { createPage, type Cursor, isAfterCursor, type Page, type PageQuery } from '../common/pagination.js';
+import { Database } from '../database/database.js';
+import { jobs } from '../database/tables/index.js';
+import { bindFilter, buildFilterCondition, IS_JOB_LISTED } from '../matching/job-filter.js';
+import { assertExperienceRange, type JobFilter } from '../matching/job-filter.schemas.js';
+import { buildMatchScore, type SeekerOperands } from '../matching/match-score.js';
+import { hasScoreAtLeast } from '../matching/score-bound.js';
+
+const SCORE_THRESHOLDS = [90, 80, 70, 60, 50];
+
+/** `jobs.postedAt`, typed as not null because every listed job has it. */
+const POSTED_AT = sql`${jobs.postedAt}`.mapWith(jobs.postedAt);
+
+/** Selects one page of job ids for the feed or a search. */
+@Injectable()
+export class JobRankingService {
+  constructor(
+    private readonly database: Database,
+    private readonly skillsService: SkillsService,
+  ) {}
+
+  /** Returns the condition for the listed jobs that match `filter`. */
+  async buildCondition(filter: JobFilter): Promise<SQL | undefined> {
+    assertExperienceRange(filter);
+    const skillIds = filter.skills?.length ? await this.skillsService.findSkillIds(this.database, filter.skills) : null;
+    return and(IS_JOB_LISTED, buildFilterCondition(bindFilter(filter, skillIds)));
+  }
+
+  async findNewest(condition: SQL | undefined, { cursor, limit }: PageQuery): Promise<Page<string>> {
+    const sortKey = { time: POSTED_AT, id: jobs.id };
+    const rows = await this.database
+      .select(sortKey)
+      .from(jobs)
+      .where(and(condition, isAfterCursor(sortKey, cursor)))
+      .orderBy(desc(sortKey.time), desc(sortKey.id))
+      .limit(limit + 1);
+    return createIdPage(rows, limit);
+  }
+
+  /**
+   * Returns the same page as `scanByScore`. A full page of jobs at or above a threshold is the true page, because
+   * every other job sorts after them; so the high scores are tried first, where few jobs have to be read.
+   */
+  async findBestMatches(
+    seeker: SeekerOperands,
+    condition: SQL | undefined,
+    pageQuery: PageQuery,
+  ): Promise<Page<string>> {
+    const maxScore = pageQuery.cursor?.rank ?? Infinity;
+    for (const minScore of SCORE_THRESHOLDS.filter((threshold) => threshold <= maxScore)) {
+      const page = await this.scanByScore(seeker, and(condition, hasScoreAtLeast(seeker, minScore)), pageQuery);
+      if (page.nextCursor) {
+        return page;
+      }
+    }
+    return this.scanByScore(seeker, condition, pageQuery);
+  }
+
+  /** Scores every job that satisfies `condition`. */
+  async scanByScore(
+    seeker: SeekerOperands,
+    condition: SQL | undefined,
+    { cursor, limit }: PageQuery,
+  ): Promise<Page<string>> {
+    const sortKey = { rank: buildMatchScore(seeker), time: POSTED_AT, id: jobs.id };
+    const rows = await this.database
+      .select({ ...sortKey, rank: sortKey.rank.as('match_score') })
+      .from(jobs)
+      .where(and(condition, isAfterCursor(sortKey, cursor)))
+      .orderBy((row) => [desc(row.rank), desc(row.time), desc(row.id)])
+      .limit(limit + 1);
+    return createIdPage(rows, limit);
+  }
+}
+
+function createIdPage(sortKeys: Omit<Cursor, 'rank'>[], limit: number): Page<string> {
+  const { items, nextCursor } = createPage(sortKeys, limit, (sortKey) => sortKey);
+  return { items: items.map(({ id }) => id), nextCursor };
+}
