@@ -18,7 +18,7 @@ import {
 import { InstantAlertsService } from './instant-alerts.service.js';
 
 const WINDOW_HOURS = 24;
-const SEEKER_BATCH_SIZE = 200;
+export const SEEKER_BATCH_SIZE = 200;
 const MAX_DIGEST_JOB_COUNT = 25;
 
 /**
@@ -97,7 +97,8 @@ export class DigestService {
       .groupBy(profiles.userId, jobs.id)
       .as('matches');
 
-    const rankedJobIds = sql`array_agg(${matches.jobId} order by ${matches.score} desc, ${matches.postedAt} desc)`;
+    const ranking = sql`${matches.score} desc, ${matches.postedAt} desc, ${matches.jobId} desc`;
+    const rankedJobIds = sql`array_agg(${matches.jobId} order by ${ranking})`;
     const rows = await transaction
       .select({
         userId: matches.userId,

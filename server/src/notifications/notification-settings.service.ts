@@ -1,4 +1,4 @@
-import { Injectable, NotFoundException } from '@nestjs/common';
+import { Injectable } from '@nestjs/common';
 import { ConfigService } from '@nestjs/config';
 import { eq } from 'drizzle-orm';
 import { z } from 'zod';
@@ -27,12 +27,9 @@ export class NotificationSettingsService {
     return `${this.config.get<string>('PUBLIC_URL')}/unsubscribe/${token}`;
   }
 
-  /** Returns the id of the user whom `token` unsubscribes. */
-  async verifyUnsubscribeToken(token: string): Promise<string> {
+  /** Returns the id of the user whom `token` unsubscribes, or undefined when it is not valid. */
+  async verifyUnsubscribeToken(token: string): Promise<string | undefined> {
     const claims = await this.signingService.verifyToken('unsubscribe', token, claimsSchema);
-    if (!claims) {
-      throw new NotFoundException('This unsubscribe link is not valid.');
-    }
-    return claims.userId;
+    return claims?.userId;
   }
 }

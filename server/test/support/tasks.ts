@@ -1,7 +1,12 @@
+import { sql } from 'drizzle-orm';
 import { runOnce } from 'graphile-worker';
+import { vi } from 'vitest';
 import { queueLogger } from '../../src/queue/queue-logger.js';
+import { TaskQueueService } from '../../src/queue/task-queue.service.js';
 import { TaskRegistryService } from '../../src/queue/task-registry.service.js';
 import { application, database } from './test-server.js';
+
+const WAIT_OPTIONS = { timeout: 40_000, interval: 50 };
 
 /** Runs every queued task, including those that wait for a retry and those that the tasks enqueue. */
 export async function runQueuedTasks(instance = application) {
@@ -15,4 +20,19 @@ export async function runQueuedTasks(instance = application) {
     noHandleSignals: true,
     taskList: Object.fromEntries(tasks.map(({ definition, execute }) => [definition.name, execute])),
   });
+}
+
+export async function enqueueTask(task, payload = {}) {
+  await database.transaction((transaction) =>
+    application.get(TaskQueueService).enqueueTasks(transaction, task, [payload]),
+  );
+}
+
+/** Repeats `assertion` until it passes, for the effects of workers that run in the background. */
+export function waitUntil(assertion) {
+  return vi.waitFor(assertion, WAIT_OPTIONS);
+}
+
+export function countQueuedTasks() {
+  return database.$count(sql`graphile_worker.jobs`);
 }

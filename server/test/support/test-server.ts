@@ -22,7 +22,7 @@ export const inbox = await startSmtpInbox();
 export const storageDirectory = await mkdtemp(join(tmpdir(), 'mauka-test-'));
 export const databaseUrl = getSiblingDatabaseUrl(`test_${randomBytes(6).toString('hex')}`);
 
-const startedApplications = [];
+const startedApplications = new Set();
 
 /** Starts another instance on the same database, for tests that need other settings or two instances. */
 export async function startTestApplication({ variables = {}, adapters = {}, ...options } = {}) {
@@ -47,9 +47,14 @@ export async function startTestApplication({ variables = {}, adapters = {}, ...o
     ...options,
   });
 
-  startedApplications.push(newApplication);
+  startedApplications.add(newApplication);
   await newApplication.listen(0, '127.0.0.1');
   return newApplication;
+}
+
+export async function stopTestApplication(instance) {
+  startedApplications.delete(instance);
+  await instance.close();
 }
 
 await createDatabase(databaseUrl, inject('templateDatabaseUrl'));
@@ -69,7 +74,7 @@ beforeEach(async () => {
 });
 
 afterAll(async () => {
-  await Promise.all(startedApplications.map((startedApplication) => startedApplication.close()));
+  await Promise.all([...startedApplications].map(stopTestApplication));
   await inbox.close();
   await dropDatabase(databaseUrl);
   await rm(storageDirectory, { recursive: true, force: true });
