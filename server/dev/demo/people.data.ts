@@ -95,3 +95,26 @@ export const DEMO_COLLEGES: readonly string[] = [
   'Salsette School of Design and Technology, Mumbai',
   'Malwa Plateau University, Indore',
 ];
+
+/** The seekers' current employers, all fictional. */
+export const DEMO_EMPLOYERS: readonly string[] = [
+  'Lotus Labs',
+  'Banyan Systems',
+  'Neem Data',
+  'Peak Freight',
+  'Copperpod Software',
+  'Hoopoe Digital',
+  'Teakline Consulting',
+  'Palash Finserv',
+  'Bulbul Apps',
+  'Laterite Infotech',
+];
+
+export const DEMO_DEGREES: readonly string[] = [
+  'B.Tech, Computer Science',
+  'B.E., Information Technology',
+  'B.E., Electronics',
+  'B.Sc., Statistics',
+  'BCA',
+  'MCA',
+];
