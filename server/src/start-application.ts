@@ -1,4 +1,4 @@
-import type { INestApplication } from '@nestjs/common';
+import { type INestApplication, Logger } from '@nestjs/common';
 import { getErrorCode } from './common/errors.js';
 import { ConfigurationError } from './config/configuration-error.js';
 import { TaskRunnerService } from './queue/task-runner.service.js';
@@ -10,4 +10,5 @@ export async function startApplication(application: INestApplication, port: numb
     throw new ConfigurationError(`Cannot listen on PORT ${port}: ${getErrorCode(error) ?? String(error)}`);
   });
   application.get(TaskRunnerService).startWorkers();
+  Logger.log(`Listening on port ${new URL(await application.getUrl()).port}`, 'Server');
 }

@@ -2,6 +2,7 @@ import { setTimeout as delay } from 'node:timers/promises';
 import { type BeforeApplicationShutdown, Injectable, Logger } from '@nestjs/common';
 import { ConfigService } from '@nestjs/config';
 import { parseCronItems, run, type Runner } from 'graphile-worker';
+import pTimeout from 'p-timeout';
 import type { Pool } from 'pg';
 import { formatErrorForLog } from '../common/errors.js';
 import type { Environment } from '../config/environment.js';
@@ -13,6 +14,8 @@ import { type RegisteredTask, TASK_TIMEOUT_MS, TaskRegistryService } from './tas
 const RESTART_DELAY_MS = 2_000;
 const UNLOCK_INTERVAL_MS = 15_000;
 const STALE_LOCK_AGE_MS = TASK_TIMEOUT_MS + 10_000;
+/** Longer than a send's timeout, and short enough to leave time for requests before a supervisor sends SIGKILL. */
+const SHUTDOWN_TIMEOUT_MS = 15_000;
 
 /** Runs queued and scheduled tasks in this process, from `startWorkers` until shutdown. */
 @Injectable()
@@ -41,7 +44,15 @@ export class TaskRunnerService implements BeforeApplicationShutdown {
     this.loops = [...workerLoops, this.repeatUntilShutdown(() => this.releaseStaleLocks(), UNLOCK_INTERVAL_MS)];
   }
 
+  /** A task that outlasts the timeout is run again once its lock is stale. */
   async beforeApplicationShutdown(): Promise<void> {
+    await pTimeout(this.stopWorkers(), {
+      milliseconds: SHUTDOWN_TIMEOUT_MS,
+      fallback: () => this.logger.warn(`The workers did not stop within ${SHUTDOWN_TIMEOUT_MS} ms`),
+    });
+  }
+
+  private async stopWorkers(): Promise<void> {
     this.shutdownController.abort();
     await Promise.allSettled([...this.runners].map((runner) => runner.stop()));
     await Promise.all(this.loops);
@@ -68,7 +79,7 @@ export class TaskRunnerService implements BeforeApplicationShutdown {
       noHandleSignals: true,
       taskList: Object.fromEntries(tasks.map(({ definition, execute }) => [definition.name, execute])),
       parsedCronItems: parseCronItems(cronItems),
-      // Batched releases are retried after a lost connection; unbatched ones end the process.
+      // After a lost connection, a batched release stops only the runner; an unbatched one ends the process.
       preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     });
 

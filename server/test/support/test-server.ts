@@ -69,6 +69,10 @@ beforeEach(async () => {
 
   const { rows } = await database.pool.query(`select tablename from pg_tables where schemaname = 'public'`);
   await database.pool.query(`truncate ${rows.map(({ tablename }) => tablename).join(', ')}`);
+  // `complete_jobs` skips the tasks that a killed process left locked.
+  await database.pool.query(
+    'select graphile_worker.force_unlock_workers(array(select locked_by from graphile_worker.jobs))',
+  );
   await database.pool.query('select graphile_worker.complete_jobs(array(select id from graphile_worker.jobs))');
   await rm(storageDirectory, { recursive: true, force: true });
 });
