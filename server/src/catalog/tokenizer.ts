@@ -1,7 +1,6 @@
 import { CITY_NAMES_BY_KEY, SKILL_NAMES_BY_KEY, toCatalogKey } from './catalog.js';
 
 export const REMOTE_TERM = 'remote';
-const MAX_PHRASE_WORD_COUNT = 5;
 const STOP_WORDS = new Set(['job', 'jobs', 'opening', 'openings', 'in', 'at', 'for', 'with']);
 
 // PostgreSQL's own parser is not used, because it reduces C++ and C# to `c` and drops `IT`.
@@ -30,6 +29,11 @@ export const TERMS_BY_KEY: ReadonlyMap<string, readonly string[]> = new Map<stri
   ...[...CITY_NAMES_BY_KEY].map(([key, names]) => [key, names.map(toCatalogKey)] as const),
 ]);
 
+/** Every prefix of a key, so that the search for a phrase stops as soon as no key can match. */
+const KEY_PREFIXES = new Set(
+  [...TERMS_BY_KEY.keys()].flatMap((key) => Array.from(key, (_character, index) => key.slice(0, index + 1))),
+);
+
 /** Lower-cases `text`, removes Latin diacritics and invisible characters, and returns its words. */
 export function splitWords(text: string): string[] {
   const normalizedText = text
@@ -40,8 +44,8 @@ export function splitWords(text: string): string[] {
 }
 
 export function findKnownTerms(words: string[]): readonly string[] | undefined {
-  // Without this check, "in design" would be read as InDesign.
-  return words.some((word) => STOP_WORDS.has(word)) ? undefined : TERMS_BY_KEY.get(toCatalogKey(words.join('')));
+  // Keys ignore spacing, so a leading stop word would otherwise join the next word: "in dore" is not Indore.
+  return STOP_WORDS.has(words[0] ?? '') ? undefined : TERMS_BY_KEY.get(joinWords(words));
 }
 
 /**
@@ -72,8 +76,18 @@ function splitClauses(text: string): string[][] {
 
 /** Returns the known phrases of two or more words that start at `startIndex`, shortest first. */
 function findKnownPhrasesAt(words: string[], startIndex: number): string[][] {
-  const followingWords = words.slice(startIndex, startIndex + MAX_PHRASE_WORD_COUNT);
-  return followingWords
-    .map((_word, index) => followingWords.slice(0, index + 1))
-    .filter((phrase) => phrase.length > 1 && findKnownTerms(phrase));
+  const phrases: string[][] = [];
+  for (let endIndex = startIndex + 2; endIndex <= words.length; endIndex++) {
+    const phrase = words.slice(startIndex, endIndex);
+    if (!KEY_PREFIXES.has(joinWords(phrase))) {
+      break;
+    }
+    phrases.push(phrase);
+  }
+  return phrases.filter(findKnownTerms);
+}
+
+/** Returns the catalog key of words from `splitWords`, whose only separator is the dot of `.net`. */
+function joinWords(words: string[]): string {
+  return words.reduce((key, word) => key + (key && word === '.net' ? 'net' : word), '');
 }

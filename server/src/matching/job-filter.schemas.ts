@@ -13,6 +13,7 @@ import {
 
 const MAX_KEYWORD_LENGTH = 100;
 const MAX_FILTER_CITY_COUNT = 15;
+const MAX_QUERY_VALUE_COUNT = 100;
 
 export const keywordSchema = createTextSchema('The keyword', MAX_KEYWORD_LENGTH);
 const companyNameSchema = createTextSchema('The company name', MAX_KEYWORD_LENGTH);
@@ -39,15 +40,25 @@ export const jobFilterQuerySchema = z
   .object({
     keyword: keywordSchema,
     companyName: companyNameSchema,
-    cities: allowSingleValue(cityListSchema),
+    cities: createQueryListSchema(cityListSchema),
     remote: queryBooleanSchema,
-    domains: allowSingleValue(domainListSchema),
-    skills: allowSingleValue(skillListSchema),
+    domains: createQueryListSchema(domainListSchema),
+    skills: createQueryListSchema(skillListSchema),
     minExpYears: allowNumericString(experienceYearsSchema),
     maxExpYears: allowNumericString(experienceYearsSchema),
     minSalaryLpa: allowNumericString(salaryLpaSchema),
   })
   .partial();
+
+/** Counts repeated values too, because the query parser silently drops every parameter after the first 1,000. */
+function createQueryListSchema<Output>(listSchema: z.ZodType<Output>): z.ZodType<Output> {
+  return z.preprocess((value, context) => {
+    if (Array.isArray(value) && value.length > MAX_QUERY_VALUE_COUNT) {
+      context.addIssue('This filter has too many values.');
+    }
+    return value;
+  }, allowSingleValue(listSchema));
+}
 
 export function assertExperienceRange({
   minExpYears,

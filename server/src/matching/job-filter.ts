@@ -44,5 +44,9 @@ export function buildFilterCondition(filter: FilterOperands): SQL {
     and (cardinality(${filter.domains}) = 0 or ${jobs.domain} = any(${filter.domains}))
     and ((cardinality(${filter.cities}) = 0 and not ${filter.remote}) or ${isInLocations(filter.cities, filter.remote)})
     and (${filter.skillIds} is null or ${jobs.skillIds} && ${filter.skillIds})
-    and (${filter.textQuery} is null or ${jobs.searchVector} @@ ${filter.textQuery}))`;
+    and (${filter.textQuery} is null or ${matchesTextQuery(filter.textQuery)}))`;
+}
+
+export function matchesTextQuery(textQuery: SQLWrapper): SQL {
+  return sql`${jobs.searchVector} @@ ${textQuery}`;
 }

@@ -6,7 +6,20 @@ import type { JobRow } from '../database/tables/index.js';
 const COMPANY_WORD_PREFIX = '@';
 /** A `tsquery` for a lexeme that no job has. */
 const UNMATCHABLE_QUERY = `'-'`;
-const FRESHER_TEXT = 'fresher, freshers';
+const FRESHER_TEXT = 'fresher';
+const PLURAL_PATTERN = /^[a-z]{4,}s$/;
+
+/** Uses in a description that are ordinary English, and not Go, IT, REST API or Excel. */
+const ORDINARY_WORD_PATTERN = /\b(?:go(?! lang)|[Ii]t|rest(?= of\b)|excel(?= at\b| in\b))\b/g;
+
+/** For a term, the word in its spellings that names another skill: "Java Script" is not Java. */
+const MISLEADING_WORDS_BY_TERM = new Map([
+  ['javascript', 'java'],
+  ['c++', 'c'],
+  ['c#', 'c'],
+  ['objectivec', 'c'],
+  ['gotomarketstrategy', 'go'],
+]);
 
 export type SearchableJob = Pick<
   JobRow,
@@ -22,7 +35,8 @@ export function getSummaryText(job: SearchableJob, companyName: string): string 
 
 /** Returns the job's `tsvector` literal. */
 export function buildSearchVector(job: SearchableJob, companyName: string): string {
-  const terms = extractTerms(`${getSummaryText(job, companyName)}\n${job.description}`);
+  const description = job.description.replace(ORDINARY_WORD_PATTERN, '\n');
+  const terms = extractTerms(`${getSummaryText(job, companyName)}\n${description}`);
   return [...new Set([...terms, ...getCompanyTerms(companyName)])].map(quoteLexeme).join(' ');
 }
 
@@ -33,27 +47,32 @@ export function buildTextQuery(keyword: string, companyName: string): string | n
   }
 
   const phrases = splitPhrases(keyword);
-  const keywordConditions = phrases.map((words, index) => buildPhraseCondition(words, index === phrases.length - 1));
+  const keywordConditions = phrases.map((words, index) => buildPhraseQuery(words, index === phrases.length - 1));
   const companyConditions = getCompanyTerms(companyName).map((term) => `${quoteLexeme(term)}:*`);
   return [...keywordConditions, ...companyConditions].join(' & ') || null;
 }
 
-function buildPhraseCondition(words: string[], isLastPhrase: boolean): string {
+/** Returns the `tsquery` literal for one phrase of a keyword. */
+export function buildPhraseQuery(words: string[], isLastPhrase: boolean): string {
   const literalTerm = words.join('');
   const knownTerms = findKnownTerms(words);
-  if (!knownTerms) {
-    return isLastPhrase ? `${quoteLexeme(literalTerm)}:*` : quoteLexeme(literalTerm);
+  if (knownTerms) {
+    // The literal term also finds an alias inside a longer phrase, as with `ai` in "Generative AI".
+    return `(${[...new Set([...knownTerms, literalTerm])].map(quoteLexeme).join(' | ')})`;
   }
 
-  // The literal term also finds an alias inside a longer phrase, as with `ai` in "Generative AI".
-  return `(${[...new Set([...knownTerms, literalTerm])].map(quoteLexeme).join(' | ')})`;
+  const literalQuery = isLastPhrase ? `${quoteLexeme(literalTerm)}:*` : quoteLexeme(literalTerm);
+  return PLURAL_PATTERN.test(literalTerm)
+    ? `(${literalQuery} | ${quoteLexeme(literalTerm.slice(0, -1))})`
+    : literalQuery;
 }
 
+/** A known phrase is found by its terms and also by each of its words: `c` finds "Embedded C". */
 function extractTerms(text: string): string[] {
   return [...splitPhrases(text), ...findMultiwordPhrases(text)].flatMap((words) => {
-    const knownTerms = findKnownTerms(words);
-    // A single letter inside a phrase is not a term, so that `c` does not find Objective-C.
-    return knownTerms ? [...knownTerms, ...words.filter((word) => word.length > 1)] : words;
+    const knownTerms = findKnownTerms(words) ?? [];
+    const misleadingWords = knownTerms.map((term) => MISLEADING_WORDS_BY_TERM.get(term));
+    return [...knownTerms, ...words.filter((word) => !misleadingWords.includes(word))];
   });
 }
 

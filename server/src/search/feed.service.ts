@@ -1,7 +1,8 @@
 import { Injectable } from '@nestjs/common';
 import { and, eq, inArray, notInArray, or, sql } from 'drizzle-orm';
+import type { Page } from '../common/pagination.js';
 import { Database } from '../database/database.js';
-import { applications, jobs } from '../database/tables/index.js';
+import { applications, jobs, type ProfileRow } from '../database/tables/index.js';
 import type { MatchedJobPage } from '../jobs/jobs.schemas.js';
 import { MatchedJobsService } from '../jobs/matched-jobs.service.js';
 import { bindSeeker } from '../matching/match-score.js';
@@ -19,19 +20,22 @@ export class FeedService {
 
   async getFeed(seekerId: string, query: FeedQuery): Promise<MatchedJobPage> {
     const profile = await getProfileRow(this.database, seekerId);
-    const seeker = bindSeeker(profile);
+    const { items: jobIds, nextCursor } = await this.findJobIds(profile, query);
+    return { items: await this.matchedJobsService.loadMatchedJobs(profile, jobIds), nextCursor };
+  }
 
+  async findJobIds(profile: ProfileRow, query: FeedQuery): Promise<Page<string>> {
+    const seeker = bindSeeker(profile);
     const appliedJobIds = this.database
       .select({ id: applications.jobId })
       .from(applications)
-      .where(eq(applications.seekerId, seekerId));
+      .where(eq(applications.seekerId, profile.userId));
     const condition = and(
       await this.jobRankingService.buildCondition(query),
       or(sql`${jobs.skillIds} && ${seeker.skillIds}`, inArray(jobs.domain, profile.domains)),
       query.excludeApplied ? notInArray(jobs.id, appliedJobIds) : undefined,
     );
 
-    const { items: jobIds, nextCursor } = await this.jobRankingService.findBestMatches(seeker, condition, query);
-    return { items: await this.matchedJobsService.loadMatchedJobs(profile, jobIds), nextCursor };
+    return this.jobRankingService.findBestMatches(seeker, condition, query);
   }
 }

@@ -29,6 +29,15 @@ export class JobRankingService {
     return and(IS_JOB_LISTED, buildFilterCondition(bindFilter(filter, skillIds)));
   }
 
+  /** The CTE hides `limit` from the planner, which would otherwise expect early matches from a sequential scan. */
+  async findUnorderedIds(condition: SQL | undefined, limit: number): Promise<string[]> {
+    const matches = this.database.select({ id: jobs.id }).from(jobs).where(condition);
+    const { rows } = await this.database.execute<{ id: string }>(
+      sql`with matches as materialized ${matches} select id from matches limit ${limit}`,
+    );
+    return rows.map(({ id }) => id);
+  }
+
   async findNewest(condition: SQL | undefined, { cursor, limit }: PageQuery): Promise<Page<string>> {
     const sortKey = { time: POSTED_AT, id: jobs.id };
     const rows = await this.database

@@ -13,7 +13,7 @@ import { JobRankingService } from './job-ranking.service.js';
 import type { SearchPage, SearchQuery } from './search.schemas.js';
 import { SpellingService } from './spelling.service.js';
 
-const MAX_TOTAL_COUNT = 500;
+export const MAX_TOTAL_COUNT = 500;
 
 type JobIdPage = Page<string> & Pick<SearchPage, 'totalCount' | 'isTotalCountCapped'>;
 
@@ -48,7 +48,7 @@ export class SearchService {
       query.companyId ? eq(jobs.companyId, query.companyId) : undefined,
       query.postedWithinDays ? gte(jobs.postedAt, subHours(this.clock.now(), query.postedWithinDays * 24)) : undefined,
     );
-    const matchIds = await this.findMatchIdsUpToCap(condition);
+    const matchIds = await this.jobRankingService.findUnorderedIds(condition, MAX_TOTAL_COUNT + 1);
     const isTotalCountCapped = matchIds.length > MAX_TOTAL_COUNT;
 
     // With few matches, walking the newest-first index could read every job before it fills a page.
@@ -58,15 +58,6 @@ export class SearchService {
         ? await this.jobRankingService.findNewest(pageCondition, query)
         : await this.jobRankingService.findBestMatches(bindSeeker(profile), pageCondition, query);
     return { ...page, totalCount: Math.min(matchIds.length, MAX_TOTAL_COUNT), isTotalCountCapped };
-  }
-
-  /** The CTE hides the limit from the planner, which would otherwise expect early matches from a sequential scan. */
-  private async findMatchIdsUpToCap(condition: SQL | undefined): Promise<string[]> {
-    const matches = this.database.select({ id: jobs.id }).from(jobs).where(condition);
-    const { rows } = await this.database.execute<{ id: string }>(
-      sql`with matches as materialized ${matches} select id from matches limit ${MAX_TOTAL_COUNT + 1}`,
-    );
-    return rows.map(({ id }) => id);
   }
 
   private async loadPage(profile: ProfileRow, page: JobIdPage, correctedKeyword: string | null): Promise<SearchPage> {

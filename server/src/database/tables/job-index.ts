@@ -1,7 +1,7 @@
 import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { jobs } from './jobs.js';
 
-/** The feed's index: one row for each skill of an open job. `buildJobSkillRows` states the invariant. */
+/** The feed's index: one row for each skill of an open job. `hasScoreAtLeast` states the invariant. */
 export const jobSkills = pgTable(
   'job_skills',
   {
