@@ -25,10 +25,11 @@ export const skillListSchema = z
   .transform(canonicalizeSkills)
   .refine((skills) => skills.length <= MAX_SKILL_COUNT, `Choose up to ${MAX_SKILL_COUNT} skills.`);
 
-const citySpellingSchema = createTextSchema('The city', MAX_CITY_NAME_LENGTH).refine(
-  (spelling) => findCities(spelling).length > 0,
-  { error: ({ input }) => `"${String(input)}" is not in our list of cities.` },
-);
+const citySpellingSchema = createTextSchema('The city', MAX_CITY_NAME_LENGTH)
+  .min(1)
+  .refine((spelling) => findCities(spelling).length > 0, {
+    error: ({ input }) => `"${String(input)}" is not in our list of cities.`,
+  });
 
 export const citySchema = citySpellingSchema
   .transform((spelling): unknown => findCities(spelling))

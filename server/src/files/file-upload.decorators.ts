@@ -4,14 +4,16 @@ import {
   type NestInterceptor,
   ParseFilePipe,
   PayloadTooLargeException,
+  UnsupportedMediaTypeException,
   UploadedFile,
   UseInterceptors,
 } from '@nestjs/common';
 import { FileInterceptor } from '@nestjs/platform-express';
-import { ApiBody, ApiConsumes } from '@nestjs/swagger';
+import { ApiBody, ApiConsumes, type SchemaObject } from '@nestjs/swagger';
 import { catchError } from 'rxjs';
 
 const MAX_TEXT_FIELD_COUNT = 5;
+const MAX_TEXT_FIELD_BYTES = 4096;
 
 export interface UploadLimit {
   maxBytes: number;
@@ -19,30 +21,48 @@ export interface UploadLimit {
   message: string;
 }
 
-/** Buffers the multipart field `file`, up to the limit. */
-export function FileUpload({ maxBytes, message }: UploadLimit): MethodDecorator {
-  const sizeMessageInterceptor: NestInterceptor = {
+/** Buffers the multipart field `file`, up to the limit. `textFields` documents the other, optional fields. */
+export function FileUpload(
+  { maxBytes, message }: UploadLimit,
+  textFields: Record<string, SchemaObject> = {},
+): MethodDecorator {
+  const errorMessageInterceptor: NestInterceptor = {
     intercept: (_context, next) =>
       next.handle().pipe(
         catchError((error: unknown) => {
-          throw error instanceof PayloadTooLargeException ? new PayloadTooLargeException(message) : error;
+          throw rewordMulterError(error, message);
         }),
       ),
   };
 
   return applyDecorators(
     UseInterceptors(
-      sizeMessageInterceptor,
+      errorMessageInterceptor,
       FileInterceptor('file', {
-        limits: { fileSize: maxBytes, files: 1, fields: MAX_TEXT_FIELD_COUNT },
+        limits: { fileSize: maxBytes, files: 1, fields: MAX_TEXT_FIELD_COUNT, fieldSize: MAX_TEXT_FIELD_BYTES },
         defParamCharset: 'utf8',
       }),
     ),
     ApiConsumes('multipart/form-data'),
     ApiBody({
-      schema: { type: 'object', required: ['file'], properties: { file: { type: 'string', format: 'binary' } } },
+      schema: {
+        type: 'object',
+        required: ['file'],
+        properties: { file: { type: 'string', format: 'binary' }, ...textFields },
+      },
     }),
   );
+}
+
+/** Nest reports a Multer error with Multer's own wording, and keeps the original as `cause`. */
+function rewordMulterError(error: unknown, sizeMessage: string): unknown {
+  if (error instanceof PayloadTooLargeException) {
+    return new PayloadTooLargeException(sizeMessage);
+  }
+  if (error instanceof UnsupportedMediaTypeException || (error instanceof BadRequestException && error.cause)) {
+    return new BadRequestException('The upload could not be read, so please choose the file again.');
+  }
+  return error;
 }
 
 export function RequiredFile(): ParameterDecorator {

@@ -50,11 +50,16 @@ export class FilesService {
     }
   }
 
+  async findFile(key: string): Promise<Uint8Array | undefined> {
+    return (await this.disk.exists(key)) ? this.disk.getBytes(key) : undefined;
+  }
+
   async readFile(key: string): Promise<Uint8Array> {
-    if (!(await this.disk.exists(key))) {
+    const bytes = await this.findFile(key);
+    if (!bytes) {
       throw new NotFoundException('This file is no longer available.');
     }
-    return this.disk.getBytes(key);
+    return bytes;
   }
 
   /** Deletes the files after `transaction` commits, and retries while storage fails. Null keys are ignored. */

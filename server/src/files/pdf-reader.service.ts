@@ -6,6 +6,8 @@ import pTimeout from 'p-timeout';
 const PARSE_TIMEOUT_MS = 5_000;
 const MAX_HEAP_MB = 128;
 const MAX_TEXT_PAGE_COUNT = 10;
+/** Bounds the time that the main thread spends on the extracted text. */
+const MAX_TEXT_LENGTH = 50_000;
 /** Bounds the memory held by files that wait for the parser. */
 const MAX_PENDING_FILE_COUNT = 30;
 
@@ -27,7 +29,8 @@ export class PdfReaderService {
   }
 
   async extractText(bytes: Uint8Array): Promise<string> {
-    return this.parsePdf(bytes, MAX_TEXT_PAGE_COUNT);
+    const text = await this.parsePdf(bytes, MAX_TEXT_PAGE_COUNT);
+    return text.slice(0, MAX_TEXT_LENGTH);
   }
 
   private async parsePdf(bytes: Uint8Array, maxPageCount: number): Promise<string> {

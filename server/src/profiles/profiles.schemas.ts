@@ -104,6 +104,8 @@ export const profileSchema = sharedProfileSchema
   .meta({ id: 'Profile' });
 export type Profile = z.input<typeof profileSchema>;
 
+export const resumeFileNameSchema = z.string('The file name is not valid.').trim().optional();
+
 export const resumeSkillsSchema = z
   .object({ skills: z.array(z.string()), hasText: z.boolean().describe('False for a scanned PDF.') })
   .meta({ id: 'ResumeSkills' });

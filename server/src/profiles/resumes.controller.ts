@@ -1,10 +1,16 @@
-import { Controller, Delete, Get, Header, Param, Put, Res, StreamableFile } from '@nestjs/common';
+import { Body, Controller, Delete, Get, Header, Param, Put, Res, StreamableFile } from '@nestjs/common';
 import { ApiProduces } from '@nestjs/swagger';
 import type { Response } from 'express';
 import { CurrentUserId, Public, Roles } from '../common/access.decorators.js';
 import { JsonResponse } from '../common/route.decorators.js';
 import { FileUpload, RequiredFile } from '../files/file-upload.decorators.js';
-import { type Profile, profileSchema, type ResumeSkills, resumeSkillsSchema } from './profiles.schemas.js';
+import {
+  type Profile,
+  profileSchema,
+  resumeFileNameSchema,
+  type ResumeSkills,
+  resumeSkillsSchema,
+} from './profiles.schemas.js';
 import { ResumeLinksService } from './resume-links.service.js';
 import { RESUME_UPLOAD_LIMIT, ResumesService } from './resumes.service.js';
 
@@ -17,10 +23,16 @@ export class ResumesController {
 
   @Put('profile/resume')
   @Roles('seeker')
-  @FileUpload(RESUME_UPLOAD_LIMIT)
+  @FileUpload(RESUME_UPLOAD_LIMIT, {
+    fileName: { type: 'string', description: "Overrides the file part's name, which React Native percent-encodes." },
+  })
   @JsonResponse(profileSchema)
-  uploadResume(@CurrentUserId() seekerId: string, @RequiredFile() file: Express.Multer.File): Promise<Profile> {
-    return this.resumesService.uploadResume(seekerId, file.originalname, file.buffer);
+  uploadResume(
+    @CurrentUserId() seekerId: string,
+    @RequiredFile() file: Express.Multer.File,
+    @Body('fileName', { schema: resumeFileNameSchema }) fileName: string | undefined,
+  ): Promise<Profile> {
+    return this.resumesService.uploadResume(seekerId, fileName || file.originalname, file.buffer);
   }
 
   @Delete('profile/resume')

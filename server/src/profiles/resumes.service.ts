@@ -76,6 +76,7 @@ export class ResumesService {
 function toPdfFileName(uploadName: string): string {
   const fileName = uploadName
     .replace(/\p{Cc}/gu, '')
+    .replace(/[/\\]/g, '_')
     .slice(0, MAX_FILE_NAME_LENGTH)
     .toWellFormed();
   return /\.pdf$/i.test(fileName) ? fileName : `${fileName}.pdf`;
