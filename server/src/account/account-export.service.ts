@@ -129,6 +129,7 @@ export class AccountExportService {
   }
 
   private async readBase64(key: string | null): Promise<string | null> {
-    return key && Buffer.from(await this.filesService.readFile(key)).toString('base64');
+    const bytes = key && (await this.filesService.findFile(key));
+    return bytes ? Buffer.from(bytes).toString('base64') : null;
   }
 }

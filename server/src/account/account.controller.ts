@@ -1,4 +1,4 @@
-import { Body, Controller, Delete, Get, Put } from '@nestjs/common';
+import { Body, Controller, Delete, Get, Header, Put } from '@nestjs/common';
 import { type User, userSchema } from '../auth/auth.schemas.js';
 import { CurrentUser, CurrentUserId, SignedIn } from '../common/access.decorators.js';
 import { EmptyResponse, JsonResponse } from '../common/route.decorators.js';
@@ -36,6 +36,7 @@ export class AccountController {
   }
 
   @Get('export')
+  @Header('Cache-Control', 'no-store')
   @JsonResponse(accountExportSchema)
   exportAccount(@CurrentUser() user: UserRow): Promise<AccountExport> {
     return this.accountExportService.exportAccount(user);

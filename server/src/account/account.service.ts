@@ -7,6 +7,7 @@ import {
   applications,
   jobReports,
   jobs,
+  jobSkills,
   profiles,
   type UserRow,
   users,
@@ -78,10 +79,13 @@ export class AccountService {
       return;
     }
 
-    await transaction.delete(jobs).where(and(eq(jobs.companyId, company.id), isNull(jobs.postedAt)));
+    const isOwned = eq(jobs.companyId, company.id);
+    const jobIds = transaction.select({ id: jobs.id }).from(jobs).where(isOwned);
+    await transaction.delete(jobSkills).where(inArray(jobSkills.jobId, jobIds));
+    await transaction.delete(jobs).where(and(isOwned, isNull(jobs.postedAt)));
     await transaction
       .update(jobs)
       .set({ status: 'closed' })
-      .where(and(eq(jobs.companyId, company.id), eq(jobs.status, 'open')));
+      .where(and(isOwned, eq(jobs.status, 'open')));
   }
 }
