@@ -1,21 +1,25 @@
 import { type ArgumentsHost, Catch, type ExceptionFilter, HttpException, HttpStatus, Logger } from '@nestjs/common';
-import type { Response } from 'express';
-import { z } from 'zod';
+import type { Request, Response } from 'express';
 import { isConcurrentChangeError, isDatabaseUnavailableError } from '../database/database-errors.js';
 import { type ErrorResponse, InvalidFieldsException } from './error-response.js';
 import { formatErrorForLog } from './errors.js';
 
 const MIN_SERVER_ERROR_STATUS = 500;
 
-/** Express's body parser reports a client's fault with a `status` property instead of an `HttpException`. */
-const middlewareErrorSchema = z.object({ status: z.int().min(400).lt(MIN_SERVER_ERROR_STATUS), message: z.string() });
+/** Replaces the wording of Express and its body parser, which is technical and can quote the request. */
+const UNROUTED_MESSAGES_BY_STATUS: Record<number, string> = {
+  [HttpStatus.NOT_FOUND]: 'There is nothing at this address.',
+  [HttpStatus.PAYLOAD_TOO_LARGE]: 'That is too much to send at once.',
+};
+const MALFORMED_REQUEST_MESSAGE = 'The request could not be read, because its address or JSON body is malformed.';
 
 @Catch()
 export class ErrorResponseFilter implements ExceptionFilter {
   private readonly logger = new Logger(ErrorResponseFilter.name);
 
   catch(error: unknown, host: ArgumentsHost): void {
-    const body = createErrorResponse(error);
+    const isRouted = host.switchToHttp().getRequest<Request>().route !== undefined;
+    const body = createErrorResponse(error, isRouted);
     if (body.statusCode >= MIN_SERVER_ERROR_STATUS) {
       this.logger.error(formatErrorForLog(error));
     }
@@ -26,23 +30,20 @@ export class ErrorResponseFilter implements ExceptionFilter {
   }
 }
 
-function createErrorResponse(error: unknown): ErrorResponse {
+function createErrorResponse(error: unknown, isRouted: boolean): ErrorResponse {
   if (error instanceof InvalidFieldsException) {
     return { statusCode: error.getStatus(), message: error.message, fieldErrors: error.fieldErrors };
   }
   if (error instanceof HttpException) {
-    return { statusCode: error.getStatus(), message: error.message };
+    const statusCode = error.getStatus();
+    const unroutedMessage = UNROUTED_MESSAGES_BY_STATUS[statusCode] ?? MALFORMED_REQUEST_MESSAGE;
+    return { statusCode, message: isRouted ? error.message : unroutedMessage };
   }
   if (isConcurrentChangeError(error)) {
     return { statusCode: HttpStatus.CONFLICT, message: 'This changed while you were saving, so please try again.' };
   }
   if (isDatabaseUnavailableError(error)) {
     return { statusCode: HttpStatus.SERVICE_UNAVAILABLE, message: 'Mauka is briefly unavailable.' };
-  }
-
-  const { data: middlewareError } = middlewareErrorSchema.safeParse(error);
-  if (middlewareError) {
-    return { statusCode: middlewareError.status, message: `The request was refused: ${middlewareError.message}.` };
   }
   return { statusCode: HttpStatus.INTERNAL_SERVER_ERROR, message: 'Something went wrong on our side.' };
 }

@@ -39,6 +39,7 @@ const environmentSchema = databaseVariablesSchema
   .refine((variables) => !variables.S3_ACCESS_KEY_ID === !variables.S3_SECRET_ACCESS_KEY, {
     path: ['S3_ACCESS_KEY_ID'],
     error: 'and S3_SECRET_ACCESS_KEY must be set together',
+    when: () => true,
   });
 
 export type Environment = z.output<typeof environmentSchema>;

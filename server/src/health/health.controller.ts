@@ -1,4 +1,4 @@
-import { Controller, Get } from '@nestjs/common';
+import { Controller, Get, ServiceUnavailableException } from '@nestjs/common';
 import { SkipThrottle } from '@nestjs/throttler';
 import { sql } from 'drizzle-orm';
 import { z } from 'zod';
@@ -15,11 +15,12 @@ const healthSchema = z.object({ status: z.literal('ok') }).meta({ id: 'Health' }
 export class HealthController {
   constructor(private readonly database: Database) {}
 
-  /** `ErrorResponseFilter` turns a failed connection into a 503. */
   @Get()
   @JsonResponse(healthSchema)
   async checkHealth(): Promise<z.input<typeof healthSchema>> {
-    await this.database.execute(sql`select 1`);
+    await this.database.execute(sql`select 1`).catch((error: unknown) => {
+      throw new ServiceUnavailableException('The database is unavailable.', { cause: error });
+    });
     return { status: 'ok' };
   }
 }
