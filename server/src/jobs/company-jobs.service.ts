@@ -1,12 +1,15 @@
 import { Injectable, NotFoundException } from '@nestjs/common';
-import { and, desc, eq, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, isNotNull, type SQL, sql } from 'drizzle-orm';
 import { createPage, isAfterCursor } from '../common/pagination.js';
 import { COMPANY_REQUIRED_MESSAGE, findOwnedCompany } from '../companies/company-rows.js';
 import { Database } from '../database/database.js';
 import { countWhere, getSingleRow } from '../database/query-helpers.js';
-import { applications, type ApplicationStatus, jobs, type JobStatus } from '../database/tables/index.js';
+import { applications, jobs, type JobStatus } from '../database/tables/index.js';
 import type { CompanyJobPage, CompanyJobsQuery } from './job-posts.schemas.js';
 import { JOB_COLUMNS, toJobPost } from './job-rows.js';
+
+/** An anonymised application cannot become `viewed`, so it would otherwise count as new indefinitely. */
+const IS_APPLICATION_NEW = and(eq(applications.status, 'applied'), isNotNull(applications.seekerId));
 
 /** The recruiter's list of jobs. */
 @Injectable()
@@ -24,8 +27,8 @@ export class CompanyJobsService {
       .select({
         job: JOB_COLUMNS,
         sortTime,
-        newCount: this.countApplications('applied'),
-        shortlistedCount: this.countApplications('shortlisted'),
+        newCount: this.countApplications(IS_APPLICATION_NEW),
+        shortlistedCount: this.countApplications(eq(applications.status, 'shortlisted')),
       })
       .from(jobs)
       .where(
@@ -46,8 +49,8 @@ export class CompanyJobsService {
     };
   }
 
-  private countApplications(status: ApplicationStatus): SQL<number> {
-    return this.database.$count(applications, and(eq(applications.jobId, jobs.id), eq(applications.status, status)));
+  private countApplications(condition: SQL | undefined): SQL<number> {
+    return this.database.$count(applications, and(eq(applications.jobId, jobs.id), condition));
   }
 
   private async countJobsByStatus(companyId: string): Promise<Record<JobStatus, number>> {

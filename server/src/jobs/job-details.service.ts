@@ -1,5 +1,5 @@
 import { Injectable, NotFoundException } from '@nestjs/common';
-import { and, eq, exists, isNotNull, not, or, type SQL } from 'drizzle-orm';
+import { and, eq, exists, not, or, type SQL } from 'drizzle-orm';
 import { ResponseStatsService } from '../companies/response-stats.service.js';
 import { Database } from '../database/database.js';
 import { getSingleRow } from '../database/query-helpers.js';
@@ -14,7 +14,7 @@ import {
 } from '../database/tables/index.js';
 import { getProfileRow } from '../profiles/profile-rows.js';
 import { JobPagesService } from './job-pages.service.js';
-import { JOB_COLUMNS, JOB_NOT_FOUND_MESSAGE, type JobColumns, toJobPost } from './job-rows.js';
+import { IS_JOB_PUBLISHED, JOB_COLUMNS, JOB_NOT_FOUND_MESSAGE, type JobColumns, toJobPost } from './job-rows.js';
 import type { JobDetailResponse } from './jobs.schemas.js';
 import { MatchedJobsService } from './matched-jobs.service.js';
 
@@ -50,24 +50,28 @@ export class JobDetailsService {
       .select({ job: JOB_COLUMNS, company: companies })
       .from(jobs)
       .innerJoin(companies, eq(companies.id, jobs.companyId))
-      .where(and(eq(jobs.id, jobId), viewer.role === 'admin' ? undefined : this.isVisibleTo(viewer.id, jobId)));
+      .where(and(eq(jobs.id, jobId), this.isVisibleTo(viewer, jobId)));
     if (!row) {
       throw new NotFoundException(JOB_NOT_FOUND_MESSAGE);
     }
     return row;
   }
 
-  /** A job that moderation hides stays visible to its owner, and to seekers who applied to it or saved it. */
-  private isVisibleTo(viewerId: string, jobId: string): SQL | undefined {
+  /** A job that moderation hides stays visible to its owner, admins, and seekers who applied to it or saved it. */
+  private isVisibleTo(viewer: UserRow, jobId: string): SQL | undefined {
+    if (viewer.role === 'admin') {
+      return IS_JOB_PUBLISHED;
+    }
+
     const isLinkedBy = (table: typeof applications | typeof savedJobs): SQL =>
       exists(
         this.database
           .select({ jobId: table.jobId })
           .from(table)
-          .where(and(eq(table.seekerId, viewerId), eq(table.jobId, jobId))),
+          .where(and(eq(table.seekerId, viewer.id), eq(table.jobId, jobId))),
       );
 
-    const isPublic = and(isNotNull(jobs.postedAt), not(jobs.removed), not(companies.suspended));
-    return or(isPublic, eq(companies.ownerUserId, viewerId), isLinkedBy(applications), isLinkedBy(savedJobs));
+    const isPublic = and(IS_JOB_PUBLISHED, not(jobs.removed), not(companies.suspended));
+    return or(isPublic, eq(companies.ownerUserId, viewer.id), isLinkedBy(applications), isLinkedBy(savedJobs));
   }
 }

@@ -1,8 +1,12 @@
 import type { JobColumns } from './job-rows.js';
 
-/** Formats a job for e-mails and public pages, as in "Pune, Work from home · 2–5 yrs · ₹18–28 LPA". */
+/** Formats a job on one line, as in "Pune, Work from home · 2–5 yrs · ₹18–28 LPA". */
 export function formatJobFacts(job: JobColumns): string {
-  return [formatLocations(job), formatExperience(job), formatSalary(job)].filter((fact) => fact !== null).join(' · ');
+  return listJobFacts(job).join(' · ');
+}
+
+export function listJobFacts(job: JobColumns): string[] {
+  return [formatLocations(job), formatExperience(job), formatSalary(job)].filter((fact) => fact !== null);
 }
 
 function formatLocations({ cities, remote }: JobColumns): string {

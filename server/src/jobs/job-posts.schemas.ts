@@ -16,10 +16,9 @@ const MAX_CITY_COUNT = 15;
 const MAX_DESCRIPTION_LENGTH = 10_000;
 
 const jobFieldsSchema = z.object({
-  title: createTextSchema('The job title', MAX_TITLE_LENGTH).min(
-    MIN_TITLE_LENGTH,
-    `The job title needs at least ${MIN_TITLE_LENGTH} characters.`,
-  ),
+  title: createTextSchema('The job title', MAX_TITLE_LENGTH)
+    .min(MIN_TITLE_LENGTH, `The job title needs at least ${MIN_TITLE_LENGTH} characters.`)
+    .refine((title) => /[\p{L}\p{N}]/u.test(title), 'The job title needs at least one letter or digit.'),
   domain: domainSchema,
   skills: skillListSchema,
   cities: createCityListSchema(MAX_CITY_COUNT),

@@ -1,10 +1,13 @@
-import { getTableColumns } from 'drizzle-orm';
+import { getTableColumns, isNotNull } from 'drizzle-orm';
 import { omit } from 'es-toolkit';
 import { addLogoUrl } from '../companies/company-rows.js';
 import { type CompanyRow, type JobRow, jobs } from '../database/tables/index.js';
 import type { JobPost } from './job-posts.schemas.js';
 
 export const JOB_NOT_FOUND_MESSAGE = 'This job is no longer available.';
+
+/** A job that has never been published is private to its company, and hidden even from admins. */
+export const IS_JOB_PUBLISHED = isNotNull(jobs.postedAt);
 
 /** Every column but the search vector, which is large and in no response. */
 export const JOB_COLUMNS = omit(getTableColumns(jobs), ['searchVector']);

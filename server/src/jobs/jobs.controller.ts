@@ -1,7 +1,8 @@
-import { Controller, Get, HttpStatus, Res } from '@nestjs/common';
-import { ApiProduces } from '@nestjs/swagger';
+import { Controller, Get, HttpStatus, Param, Res } from '@nestjs/common';
+import { ApiNotFoundResponse, ApiOkResponse, ApiProduces } from '@nestjs/swagger';
 import type { Response } from 'express';
 import { CurrentUser, Public, SignedIn } from '../common/access.decorators.js';
+import { idSchema } from '../common/field-schemas.js';
 import { renderMessagePage } from '../common/html-layout.js';
 import { IdParam, JsonResponse } from '../common/route.decorators.js';
 import type { UserRow } from '../database/tables/index.js';
@@ -23,11 +24,14 @@ export class JobsController {
     return this.jobDetailsService.getJobDetail(viewer, jobId);
   }
 
+  /** A browser opens this route, so a truncated link gets the 404 page instead of a JSON validation error. */
   @Get('share/jobs/:id')
   @Public()
   @ApiProduces('text/html')
-  async getJobPage(@IdParam() jobId: string, @Res({ passthrough: true }) response: Response): Promise<string> {
-    const page = await this.jobPagesService.renderJobPage(jobId);
+  @ApiOkResponse({ type: String })
+  @ApiNotFoundResponse({ type: String })
+  async getJobPage(@Param('id') jobId: string, @Res({ passthrough: true }) response: Response): Promise<string> {
+    const page = idSchema.safeParse(jobId).success && (await this.jobPagesService.renderJobPage(jobId));
     if (page) {
       return page;
     }

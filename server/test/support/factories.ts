@@ -91,3 +91,39 @@ export async function createJobApplication({ seeker = undefined, job = undefined
   }
   return { id: body.id, seeker: applicant, job: appliedJob, recruiter: appliedJob.recruiter };
 }
+
+/** Sets `premium` or `suspended` as a new admin. */
+export async function moderateCompany(company, changes) {
+  const admin = await createAdmin();
+  await admin.client.patch(`/admin/companies/${company.id}`).send(changes).expect(200);
+}
+
+/** Removes or restores `job` as a new admin. */
+export async function moderateJob(job, decision) {
+  const admin = await createAdmin();
+  await admin.client.patch(`/admin/jobs/${job.id}`).send(decision).expect(200);
+}
+
+/** Reports `job` as a new seeker, and returns that seeker. */
+export async function reportJob(job, report = {}) {
+  const seeker = await createNewSeeker();
+  await seeker.client
+    .post(`/jobs/${job.id}/reports`)
+    .send({ reason: 'fake', ...report })
+    .expect(204);
+  return seeker;
+}
+
+/** Each way in which an open job stops being listed, as `[description, unlistJob]` rows for `it.each`. */
+export const UNLISTING_CASES = [
+  ['is closed', (job) => updateJob(job, { status: 'closed' })],
+  ['is removed', (job) => moderateJob(job, { removed: true, reason: 'Asks for a fee.' })],
+  ['belongs to a suspended company', (job) => moderateCompany(job.company, { suspended: true })],
+];
+
+/** Returns the ids in a list, following `nextCursor` to the last page. */
+export async function listItemIds(user, path, query = {}) {
+  const { body } = await user.client.get(path).query(query).expect(200);
+  const laterIds = body.nextCursor ? await listItemIds(user, path, { ...query, cursor: body.nextCursor }) : [];
+  return [...body.items.map(({ id }) => id), ...laterIds];
+}
