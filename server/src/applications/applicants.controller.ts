@@ -1,6 +1,7 @@
 import { Body, Controller, Get, Patch, Post, Query, StreamableFile } from '@nestjs/common';
-import { ApiProduces } from '@nestjs/swagger';
+import { ApiDefaultResponse, ApiOkResponse } from '@nestjs/swagger';
 import { CurrentUser, CurrentUserId, Roles } from '../common/access.decorators.js';
+import { errorResponseSchema } from '../common/error-response.js';
 import { IdParam, JsonResponse } from '../common/route.decorators.js';
 import type { UserRow } from '../database/tables/index.js';
 import { formatApplicantsCsv } from './applicants-csv.js';
@@ -42,7 +43,8 @@ export class ApplicantsController {
   }
 
   @Get('jobs/:id/applicants.csv')
-  @ApiProduces('text/csv')
+  @ApiOkResponse({ content: { 'text/csv': { schema: { type: 'string' } } } })
+  @ApiDefaultResponse({ standardSchema: errorResponseSchema })
   async exportApplicants(
     @CurrentUserId() recruiterId: string,
     @IdParam() jobId: string,

@@ -131,7 +131,7 @@ export class ApplicantsService {
       cities && inArray(profiles.currentCity, cities),
       minExpYears === undefined ? undefined : gte(profiles.experienceMonths, minExpYears * 12),
       maxExpYears === undefined ? undefined : lte(profiles.experienceMonths, maxExpYears * 12),
-      maxNoticePeriodDays === undefined ? undefined : lte(profiles.noticePeriodDays, maxNoticePeriodDays),
+      maxNoticePeriodDays === undefined ? undefined : hasNoticePeriodAtMost(maxNoticePeriodDays),
     );
   }
 
@@ -157,6 +157,11 @@ export class ApplicantsService {
       },
     }));
   }
+}
+
+/** A fresher has no notice period to serve. */
+function hasNoticePeriodAtMost(maxDays: number): SQL | undefined {
+  return or(eq(profiles.isFresher, true), lte(profiles.noticePeriodDays, maxDays));
 }
 
 function isAfterApplicant({ rank, time, id }: Cursor): SQL | undefined {

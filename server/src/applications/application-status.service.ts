@@ -1,6 +1,7 @@
 import { ConflictException, ForbiddenException, Injectable, NotFoundException } from '@nestjs/common';
 import { and, eq, inArray, type SQL, sql } from 'drizzle-orm';
 import { Clock } from '../common/clock.js';
+import { InvalidFieldsException } from '../common/error-response.js';
 import { assertNotSuspended, findOwnedCompany } from '../companies/company-rows.js';
 import { Database, type Transaction } from '../database/database.js';
 import { getSingleRow } from '../database/query-helpers.js';
@@ -49,6 +50,9 @@ export class ApplicationStatusService {
     { applicationIds, ...change }: BulkStatusChangeRequest,
   ): Promise<BulkStatusChangeResult> {
     assertActorMaySet('recruiter', change.status);
+    if (change.status === 'viewed') {
+      throw new InvalidFieldsException({ status: 'Open an applicant to mark them as viewed.' });
+    }
 
     const changedRows = await this.database.transaction(async (transaction) => {
       const rows = await this.lockOwnedApplications(transaction, recruiter, applicationIds);
