@@ -107,6 +107,8 @@ CREATE TABLE "job_skills" (
 	"job_id" uuid NOT NULL,
 	"skill_id" integer NOT NULL,
 	"max_skill_points" integer NOT NULL,
+	"min_exp_years" integer NOT NULL,
+	"max_exp_years" integer NOT NULL,
 	"job_skill_ids" integer[] NOT NULL
 );
 --> statement-breakpoint
@@ -284,7 +286,7 @@ CREATE INDEX "sign_in_code_requests_subject_hash_expires_at_index" ON "sign_in_c
 CREATE INDEX "companies_created_at_id_index" ON "companies" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "companies_suspended_index" ON "companies" USING btree ("id") WHERE "companies"."suspended";--> statement-breakpoint
 CREATE INDEX "job_skills_job_id_index" ON "job_skills" USING btree ("job_id");--> statement-breakpoint
-CREATE INDEX "job_skills_bound_index" ON "job_skills" USING btree ("skill_id","max_skill_points","job_id","job_skill_ids");--> statement-breakpoint
+CREATE INDEX "job_skills_bound_index" ON "job_skills" USING btree ("skill_id","max_skill_points","job_id","min_exp_years","max_exp_years","job_skill_ids");--> statement-breakpoint
 CREATE INDEX "search_terms_term_index" ON "search_terms" USING gist ("term" gist_trgm_ops);--> statement-breakpoint
 CREATE INDEX "jobs_company_id_index" ON "jobs" USING btree ("company_id");--> statement-breakpoint
 CREATE INDEX "jobs_newest_index" ON "jobs" USING btree ("posted_at","id") WHERE "jobs"."status" = 'open' and not "jobs"."removed";--> statement-breakpoint

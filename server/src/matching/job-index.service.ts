@@ -32,7 +32,7 @@ export class JobIndexService {
   }
 
   /**
-   * Stores the upper bounds that `hasScoreAtLeast` reads. Any order of a job's skills gives exact results; with the
+   * Stores the upper bounds that `canReachScore` reads. Any order of a job's skills gives exact results; with the
    * rarest first, the many rows of a common skill have low bounds and are not read.
    */
   async insertJobSkills(transaction: Transaction, jobCondition: SQL): Promise<void> {
@@ -45,6 +45,8 @@ export class JobIndexService {
           jobId: jobs.id,
           skillId: skills.id,
           maxSkillPoints: buildSkillPoints(thisAndLaterSkillCount, jobs.skillIds).as('max_skill_points'),
+          minExpYears: jobs.minExpYears,
+          maxExpYears: jobs.maxExpYears,
           jobSkillIds: jobs.skillIds,
         })
         .from(jobs)

@@ -5,6 +5,7 @@ import { jobs, type ProfileRow } from '../database/tables/index.js';
 export const MAX_SKILL_POINTS = 70;
 export const MAX_EXPERIENCE_POINTS = 20;
 export const MAX_LOCATION_POINTS = 10;
+export const MAX_SCORE = MAX_SKILL_POINTS + MAX_EXPERIENCE_POINTS + MAX_LOCATION_POINTS;
 export const STRONG_MATCH_SCORE = 75;
 const NEAR_EXPERIENCE_POINTS = 10;
 const NEAR_EXPERIENCE_MONTHS = 12;
@@ -38,10 +39,13 @@ export function buildSkillPoints(matchedCount: SQLWrapper, jobSkillIds: SQLWrapp
   return sql`((${MAX_SKILL_POINTS} * (${matchedCount}) + ${requiredCount} / 2) / ${requiredCount})`;
 }
 
-export function buildExperiencePoints({ experienceMonths }: SeekerOperands): SQL<number> {
+export function buildExperiencePoints(
+  { experienceMonths }: SeekerOperands,
+  job: Record<'minExpYears' | 'maxExpYears', SQLWrapper> = jobs,
+): SQL<number> {
   const monthsOutsideRange = sql`greatest(
-    ${jobs.minExpYears} * 12 - ${experienceMonths},
-    ${experienceMonths} - ${jobs.maxExpYears} * 12)`;
+    ${job.minExpYears} * 12 - ${experienceMonths},
+    ${experienceMonths} - ${job.maxExpYears} * 12)`;
   return sql`(case
     when ${monthsOutsideRange} <= 0 then ${MAX_EXPERIENCE_POINTS}
     when ${monthsOutsideRange} <= ${NEAR_EXPERIENCE_MONTHS} then ${NEAR_EXPERIENCE_POINTS}

@@ -6,10 +6,8 @@ import { Database } from '../database/database.js';
 import { jobs } from '../database/tables/index.js';
 import { bindFilter, buildFilterCondition, IS_JOB_LISTED } from '../matching/job-filter.js';
 import { assertExperienceRange, type JobFilter } from '../matching/job-filter.schemas.js';
-import { buildMatchScore, type SeekerOperands } from '../matching/match-score.js';
-import { hasScoreAtLeast } from '../matching/score-bound.js';
-
-const SCORE_THRESHOLDS = [90, 80, 70, 60, 50];
+import { buildMatchScore, MAX_SCORE, type SeekerOperands } from '../matching/match-score.js';
+import { canReachScore, isInScoreSample } from '../matching/score-bound.js';
 
 /** `jobs.postedAt`, typed as not null because every listed job has it. */
 const POSTED_AT = sql`${jobs.postedAt}`.mapWith(jobs.postedAt);
@@ -50,38 +48,38 @@ export class JobRankingService {
   }
 
   /**
-   * Returns the same page as `scanByScore`. A full page of jobs at or above a threshold is the true page, because
-   * every other job sorts after them; so the high scores are tried first, where few jobs have to be read.
+   * Returns the same page as `scanByScore`, without scoring every job. If a sample of the jobs fills the page, the
+   * true page cannot end on a lower score than the sample's does, so only jobs that can reach that score are read.
    */
   async findBestMatches(
     seeker: SeekerOperands,
     condition: SQL | undefined,
     pageQuery: PageQuery,
   ): Promise<Page<string>> {
-    const maxScore = pageQuery.cursor?.rank ?? Infinity;
-    for (const minScore of SCORE_THRESHOLDS.filter((threshold) => threshold <= maxScore)) {
-      const page = await this.scanByScore(seeker, and(condition, hasScoreAtLeast(seeker, minScore)), pageQuery);
-      if (page.nextCursor) {
-        return page;
-      }
-    }
-    return this.scanByScore(seeker, condition, pageQuery);
+    const isInSample = isInScoreSample(seeker, pageQuery.cursor?.rank ?? MAX_SCORE);
+    const sampleRows = await this.selectByScore(seeker, and(condition, isInSample), pageQuery);
+    // The row after the page counts too, because it decides whether there is a next page.
+    const minScore = sampleRows[pageQuery.limit]?.rank ?? 0;
+    return this.scanByScore(seeker, and(condition, canReachScore(seeker, minScore)), pageQuery);
   }
 
   /** Scores every job that satisfies `condition`. */
-  async scanByScore(
+  async scanByScore(seeker: SeekerOperands, condition: SQL | undefined, pageQuery: PageQuery): Promise<Page<string>> {
+    return createIdPage(await this.selectByScore(seeker, condition, pageQuery), pageQuery.limit);
+  }
+
+  private selectByScore(
     seeker: SeekerOperands,
     condition: SQL | undefined,
     { cursor, limit }: PageQuery,
-  ): Promise<Page<string>> {
+  ): Promise<Cursor[]> {
     const sortKey = { rank: buildMatchScore(seeker), time: POSTED_AT, id: jobs.id };
-    const rows = await this.database
+    return this.database
       .select({ ...sortKey, rank: sortKey.rank.as('match_score') })
       .from(jobs)
       .where(and(condition, isAfterCursor(sortKey, cursor)))
       .orderBy((row) => [desc(row.rank), desc(row.time), desc(row.id)])
       .limit(limit + 1);
-    return createIdPage(rows, limit);
   }
 }
 

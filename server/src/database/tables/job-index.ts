@@ -1,7 +1,7 @@
 import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { jobs } from './jobs.js';
 
-/** The feed's index: one row for each skill of an open job. `hasScoreAtLeast` states the invariant. */
+/** The feed's index: one row for each skill of an open job. `canReachScore` states the invariant. */
 export const jobSkills = pgTable(
   'job_skills',
   {
@@ -10,12 +10,21 @@ export const jobSkills = pgTable(
       .references(() => jobs.id, { onDelete: 'cascade' }),
     skillId: integer().notNull(),
     maxSkillPoints: integer().notNull(),
-    /** All skills of the job, so that its skill points are computed in an index-only scan. */
+    // Copies of the job's columns, so that an index-only scan gives its skill and experience points.
+    minExpYears: integer().notNull(),
+    maxExpYears: integer().notNull(),
     jobSkillIds: integer().array().notNull(),
   },
   (table) => [
     index().on(table.jobId),
-    index('job_skills_bound_index').on(table.skillId, table.maxSkillPoints, table.jobId, table.jobSkillIds),
+    index('job_skills_bound_index').on(
+      table.skillId,
+      table.maxSkillPoints,
+      table.jobId,
+      table.minExpYears,
+      table.maxExpYears,
+      table.jobSkillIds,
+    ),
   ],
 );
 
