@@ -1,0 +1,54 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { downloadBytes } from '../api/fileTransfers';
+import type { ChooseRoleRequest, SendCodeRequest, SignInResult, User, VerifyCodeRequest } from '../api/generated';
+import { useServices } from '../context/ServicesContext';
+import { useApi, useSession } from '../context/SessionContext';
+
+export function useSendCode(): UseMutationResult<unknown, Error, SendCodeRequest> {
+  const api = useApi();
+  return useMutation({ mutationFn: (request) => api.post('/auth/code', request), meta: { inlineErrors: 'all' } });
+}
+
+export function useVerifyCode(): UseMutationResult<void, Error, VerifyCodeRequest> {
+  const { api, saveSession } = useSession();
+  return useMutation({
+    mutationFn: async (request) => saveSession((await api.post<SignInResult>('/auth/verify', request)).data),
+    meta: { inlineErrors: 'all' },
+  });
+}
+
+export function useChooseRole(): UseMutationResult<User, Error, ChooseRoleRequest> {
+  const { api, session, saveSession } = useSession();
+  return useMutation({
+    mutationFn: async (request) => (await api.put<User>('/account/role', request)).data,
+    onSuccess: (user) => session && saveSession({ ...session, user }),
+  });
+}
+
+export function useSignOut(): UseMutationResult<unknown, Error, void> {
+  const { api, endSession } = useSession();
+  return useMutation({ mutationFn: () => api.delete('/auth/session'), onSuccess: endSession });
+}
+
+export function useDeleteAccount(): UseMutationResult<unknown, Error, void> {
+  const { api, endSession } = useSession();
+  const { snackbar } = useServices();
+  return useMutation({
+    mutationFn: () => api.delete('/account'),
+    async onSuccess() {
+      await endSession();
+      snackbar.showMessage({ text: 'Your account has been deleted.' });
+    },
+  });
+}
+
+export function useExportAccount(): UseMutationResult<void, Error, void> {
+  const api = useApi();
+  const { sharing } = useServices();
+  return useMutation({
+    async mutationFn() {
+      const bytes = await downloadBytes(api, '/account/export');
+      await sharing.shareFile({ name: 'mauka-data.json', mimeType: 'application/json', bytes });
+    },
+  });
+}

@@ -1,0 +1,21 @@
+import { initialWindowMetrics } from 'react-native-safe-area-context';
+import { Snackbar as NativeSnackbar } from 'react-native-snackbar';
+import { sizes, snackbarColors } from '../../theme';
+import type { Snackbar } from '../services';
+
+const ACTION_DURATION_MS = 8_000;
+const MAX_LINE_COUNT = 4;
+
+export const nativeSnackbar: Snackbar = {
+  showMessage({ text, action }) {
+    NativeSnackbar.show({
+      text,
+      numberOfLines: MAX_LINE_COUNT,
+      duration: action ? ACTION_DURATION_MS : NativeSnackbar.LENGTH_LONG,
+      marginBottom: sizes.actionBar + (initialWindowMetrics?.insets.bottom ?? 0),
+      textColor: snackbarColors.text,
+      backgroundColor: snackbarColors.background,
+      action: action && { text: action.label, textColor: snackbarColors.action, onPress: action.onPress },
+    });
+  },
+};
