@@ -1,0 +1,34 @@
+import { StyleSheet } from 'react-native';
+import { type ForegroundColor, spacing } from '../../theme';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { OnlineTouchable, type OnlineTouchableProps } from './OnlineTouchable';
+
+interface TextButtonProps extends Omit<OnlineTouchableProps, 'children' | 'style'> {
+  label: string;
+  icon?: IconName;
+  color?: ForegroundColor;
+}
+
+export function TextButton({ label, icon, color = 'primary', ...touchableProps }: TextButtonProps): React.JSX.Element {
+  const labelColor = touchableProps.disabled ? 'textSecondary' : color;
+  return (
+    <OnlineTouchable {...touchableProps} style={styles.button}>
+      {icon && <Icon name={icon} size={16} color={labelColor} />}
+      <AppText variant="label" color={labelColor}>
+        {label}
+      </AppText>
+    </OnlineTouchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The negative margin lets the touch target overlap its surroundings, so that the button lays out as a line of text.
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    marginVertical: -spacing.md,
+    maxWidth: '100%',
+  },
+});

@@ -1,0 +1,116 @@
+import { differenceBy, uniqBy, without } from 'es-toolkit';
+import { useEffect, useRef } from 'react';
+import { useDebounce } from 'use-debounce';
+import { useSkillNameResolver, useSkillSuggestions } from '../../data/skills';
+import { MAX_SKILL_COUNT } from '../../lib/limits';
+import { splitTypedSkills } from '../../lib/skillInput';
+import { Caption } from '../base/AppText';
+import { Chip, ChipGroup, RemovableChip } from '../base/Chip';
+import { Column } from '../base/Layout';
+import { TYPING_DEBOUNCE_MS } from './SearchBar';
+import { TextField } from './TextField';
+
+const MAX_SUGGESTION_COUNT = 8;
+
+interface SkillsInputProps {
+  label: string;
+  skills: string[];
+  onChangeSkills: (skills: string[]) => void;
+  /** The form owns the typed text, so that saving includes a skill that was typed but not yet added. */
+  text: string;
+  onChangeText: (text: string) => void;
+  /** Offers the most requested skills while nothing is typed. */
+  showsPopularSkills?: boolean;
+  error?: string;
+}
+
+export function SkillsInput({
+  label,
+  skills,
+  onChangeSkills,
+  text,
+  onChangeText,
+  showsPopularSkills,
+  error,
+}: SkillsInputProps): React.JSX.Element {
+  const resolveSkillName = useSkillNameResolver();
+  const typedSkills = splitTypedSkills(text);
+  const [query] = useDebounce(typedSkills.at(-1) ?? '', TYPING_DEBOUNCE_MS);
+  const suggestions = differenceBy(useSkillSuggestions(query).data?.items ?? [], skills, toLowerCase).slice(
+    0,
+    MAX_SUGGESTION_COUNT,
+  );
+  const isFull = skills.length >= MAX_SKILL_COUNT;
+
+  // A lookup resolves after later renders, and must change the list as it is by then.
+  const latest = useRef({ skills, onChangeSkills });
+  useEffect(() => {
+    latest.current = { skills, onChangeSkills };
+  });
+  const updateSkills = (getNextSkills: (currentSkills: string[]) => string[]): void => {
+    latest.current.skills = uniqBy(getNextSkills(latest.current.skills), toLowerCase).slice(0, MAX_SKILL_COUNT);
+    latest.current.onChangeSkills(latest.current.skills);
+  };
+
+  const addSkills = (spellings: string[]): void => {
+    onChangeText('');
+    updateSkills((currentSkills) => [...currentSkills, ...spellings]);
+    for (const spelling of without(spellings, ...suggestions)) {
+      void resolveSkillName(spelling).then((name) =>
+        updateSkills((currentSkills) => currentSkills.map((skill) => (skill === spelling ? name : skill))),
+      );
+    }
+  };
+
+  const suggestionChips = suggestions.map((skill) => (
+    <Chip
+      key={skill}
+      label={skill}
+      aria-label={`Add ${skill}`}
+      icon="add"
+      onPress={() => addSkills([...typedSkills.slice(0, -1), skill])}
+    />
+  ));
+
+  return (
+    <Column gap="md">
+      <TextField
+        label={label}
+        note={skills.length > 0 ? `${skills.length} of ${MAX_SKILL_COUNT}` : undefined}
+        error={error}
+        icon="search"
+        placeholder={isFull ? 'Remove a skill to add another' : 'Search or type a skill'}
+        editable={!isFull}
+        value={text}
+        onChangeText={onChangeText}
+        onSubmitEditing={() => addSkills(typedSkills)}
+        submitBehavior={text ? 'submit' : 'blurAndSubmit'}
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+      {typedSkills.length > 0 && (
+        <ChipGroup>
+          {query !== '' && suggestionChips}
+          <Chip label={`Add "${text.trim()}"`} icon="create-outline" onPress={() => addSkills(typedSkills)} />
+        </ChipGroup>
+      )}
+      {skills.length > 0 && (
+        <ChipGroup>
+          {skills.map((skill) => (
+            <RemovableChip key={skill} label={skill} onRemove={() => onChangeSkills(without(skills, skill))} />
+          ))}
+        </ChipGroup>
+      )}
+      {showsPopularSkills && !isFull && typedSkills.length === 0 && query === '' && suggestions.length > 0 && (
+        <>
+          <Caption weight="medium">Popular skills</Caption>
+          <ChipGroup>{suggestionChips}</ChipGroup>
+        </>
+      )}
+    </Column>
+  );
+}
+
+function toLowerCase(text: string): string {
+  return text.toLowerCase();
+}

@@ -1,0 +1,63 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+import type { MatchedJob } from '../../api/generated';
+import { useSetJobSaved } from '../../data/savedJobs';
+import { formatAge } from '../../lib/dates';
+import { formatExperienceRange, formatLocations, formatSalaryRange } from '../../lib/jobFormats';
+import { formatCount, joinFacts } from '../../lib/text';
+import { Caption } from '../base/AppText';
+import { Card } from '../base/Card';
+import { CardHeading } from '../base/CardHeading';
+import { CompactFact, CompactFacts } from '../base/Fact';
+import { IconButton } from '../base/IconButton';
+import { Row } from '../base/Layout';
+import { ScoreRing } from '../base/Progress';
+import { Tag } from '../base/Tag';
+import { cardFooterStyles, MAX_CARD_SKILL_COUNT } from './cardLayout';
+import { CompanyAvatar, PremiumTag } from './CompanyParts';
+import { SkillTags } from './SkillTags';
+
+interface JobCardProps {
+  job: MatchedJob;
+  onOpen: (jobId: string) => void;
+}
+
+export const JobCard = memo(function JobCard({ job, onOpen }: JobCardProps): React.JSX.Element {
+  const { mutate: setJobSaved } = useSetJobSaved();
+
+  return (
+    <View>
+      <Card onPress={() => onOpen(job.id)}>
+        <CardHeading
+          avatar={<CompanyAvatar company={job.company} />}
+          title={job.title}
+          subtitle={job.company.name}
+          tag={<PremiumTag company={job.company} />}
+        >
+          <ScoreRing score={job.matchScore} />
+        </CardHeading>
+        <CompactFacts>
+          <CompactFact icon="location-outline" text={formatLocations(job, 1)} />
+          <CompactFact icon="briefcase-outline" text={formatExperienceRange(job)} />
+          <CompactFact icon="wallet-outline" text={formatSalaryRange(job)} />
+        </CompactFacts>
+        <SkillTags matchedSkills={job.matchedSkills} otherSkills={job.missingSkills} maxCount={MAX_CARD_SKILL_COUNT} />
+        <Row wraps style={cardFooterStyles.footer}>
+          {job.applicationId && <Tag label="Applied" tone="info" icon="checkmark-circle" isPill />}
+          {job.status === 'closed' && <Tag label="Closed" tone="neutral" icon="lock-closed" isPill />}
+          <Caption>
+            {joinFacts(job.postedAt && formatAge(job.postedAt), formatCount(job.applicantCount, 'applicant'))}
+          </Caption>
+        </Row>
+      </Card>
+      <IconButton
+        icon={job.isSaved ? 'bookmark' : 'bookmark-outline'}
+        color={job.isSaved ? 'primary' : 'textSecondary'}
+        label={`${job.isSaved ? 'Unsave' : 'Save'} ${job.title}`}
+        offlineMessage="Connect to apply"
+        onPress={() => setJobSaved({ jobId: job.id, isSaved: !job.isSaved })}
+        style={cardFooterStyles.cornerButton}
+      />
+    </View>
+  );
+});

@@ -1,0 +1,35 @@
+import { useState } from 'react';
+import { useServices } from '../../context/ServicesContext';
+import { useUploadResume } from '../../data/resume';
+import type { PickedFile } from '../../services/filePicker';
+
+export interface ResumeUpload {
+  pickAndUpload: () => void;
+  retryUpload: () => void;
+  /** Set while a file is being sent. `fraction` is from 0 to 1. */
+  progress?: { fileName: string; fraction: number };
+  error: Error | null;
+}
+
+export function useResumeUpload(onUploaded?: () => void): ResumeUpload {
+  const { filePicker, snackbar } = useServices();
+  const [fraction, setFraction] = useState(0);
+  const upload = useUploadResume(setFraction);
+
+  const uploadFile = (file: PickedFile | null | undefined): void => {
+    if (file) {
+      upload.mutate(file, { onSuccess: () => onUploaded?.() });
+    }
+  };
+
+  return {
+    pickAndUpload() {
+      filePicker
+        .pickPdf()
+        .then(uploadFile, () => snackbar.showMessage({ text: "That file couldn't be opened. Try another one." }));
+    },
+    retryUpload: () => uploadFile(upload.variables),
+    progress: upload.isPending ? { fileName: upload.variables.name, fraction } : undefined,
+    error: upload.error,
+  };
+}

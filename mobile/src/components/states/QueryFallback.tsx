@@ -1,0 +1,47 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { HttpStatusCode } from 'axios';
+import type { ReactNode } from 'react';
+import { getErrorMessage, hasStatus } from '../../api/apiError';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { Button } from '../base/Button';
+import { EmptyState } from './EmptyState';
+
+interface QueryFallbackProps {
+  query: Pick<UseQueryResult, 'error' | 'isFetching' | 'refetch'>;
+  skeleton: ReactNode;
+}
+
+/** True when the server says that the resource is gone or forbidden, in which case a cached copy is not shown. */
+export function isResourceUnavailable(error: Error | null): boolean {
+  return hasStatus(error, HttpStatusCode.NotFound, HttpStatusCode.Forbidden);
+}
+
+/** Fills the place of a query that has nothing to show: because it is unavailable, offline, failed or loading. */
+export function QueryFallback({ query, skeleton }: QueryFallbackProps): ReactNode {
+  const isOnline = useIsOnline();
+  const errorMessage = query.error ? getErrorMessage(query.error) : '';
+  useAnnouncement(errorMessage);
+
+  if (isResourceUnavailable(query.error)) {
+    return <EmptyState icon="eye-off" tone="neutral" title="Not available" message={errorMessage} />;
+  }
+  if (!isOnline) {
+    return (
+      <EmptyState
+        icon="cloud-offline"
+        tone="warning"
+        title="No connection"
+        message="This will load by itself when you are back online."
+      />
+    );
+  }
+  if (query.error) {
+    return (
+      <EmptyState icon="alert-circle" tone="error" title="That didn't load" message={errorMessage}>
+        <Button label="Retry" icon="refresh" isBusy={query.isFetching} onPress={query.refetch} />
+      </EmptyState>
+    );
+  }
+  return skeleton;
+}
