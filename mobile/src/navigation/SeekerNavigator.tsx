@@ -1,0 +1,44 @@
+import { useProfile } from '../data/profile';
+import { PrivacyScreen } from '../screens/account/PrivacyScreen';
+import { AlertEditorScreen } from '../screens/alerts/AlertEditorScreen';
+import { ApplicationScreen } from '../screens/applications/ApplicationScreen';
+import { CompanyScreen } from '../screens/job/CompanyScreen';
+import { JobScreen } from '../screens/job/JobScreen';
+import { DigestScreen } from '../screens/notifications/DigestScreen';
+import { InboxScreen } from '../screens/notifications/InboxScreen';
+import { NotificationSettingsScreen } from '../screens/notifications/NotificationSettingsScreen';
+import { OnboardingScreen } from '../screens/profile/OnboardingScreen';
+import { ProfileEditorScreen } from '../screens/profile/ProfileEditorScreen';
+import { ResumeScreen } from '../screens/profile/ResumeScreen';
+import { SearchScreen } from '../screens/search/SearchScreen';
+import { StartupScreen } from '../screens/startup/StartupScreen';
+import { SeekerTabs } from './SeekerTabs';
+import { Stack, STACK_OPTIONS } from './Stack';
+
+export function SeekerNavigator(): React.JSX.Element {
+  const profileQuery = useProfile();
+  const profile = profileQuery.data;
+  if (!profile) {
+    return <StartupScreen query={profileQuery} />;
+  }
+  if (!profile.onboardingCompletedAt) {
+    return <OnboardingScreen profile={profile} />;
+  }
+
+  return (
+    <Stack.Navigator screenOptions={STACK_OPTIONS}>
+      <Stack.Screen name="Tabs" component={SeekerTabs} />
+      <Stack.Screen name="Search" component={SearchScreen} />
+      <Stack.Screen name="Job" component={JobScreen} />
+      <Stack.Screen name="Company" component={CompanyScreen} />
+      <Stack.Screen name="Application" component={ApplicationScreen} />
+      <Stack.Screen name="Inbox" component={InboxScreen} />
+      <Stack.Screen name="Digest" component={DigestScreen} />
+      <Stack.Screen name="AlertEditor" component={AlertEditorScreen} />
+      <Stack.Screen name="ProfileEditor" component={ProfileEditorScreen} />
+      <Stack.Screen name="Resume" component={ResumeScreen} />
+      <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
+      <Stack.Screen name="Privacy" component={PrivacyScreen} />
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Alert } from '../../api/generated';
+import { Card } from '../../components/base/Card';
+import { CardHeading } from '../../components/base/CardHeading';
+import { CompactFact } from '../../components/base/Fact';
+import { Row } from '../../components/base/Layout';
+import { TextButton } from '../../components/base/TextButton';
+import { Toggle } from '../../components/forms/Toggle';
+import { useSaveAlert } from '../../data/alerts';
+import { describeJobFilter, toJobFilter } from '../../lib/jobFilter';
+import { ALERT_CHANNEL_LABELS } from '../../lib/labels';
+
+export function AlertCard({ alert }: { alert: Alert }): React.JSX.Element {
+  const navigation = useNavigation();
+  const saveAlert = useSaveAlert();
+  const { title, summary } = describeJobFilter(alert);
+  const isActive = (saveAlert.isPending ? saveAlert.variables.active : undefined) ?? alert.active;
+
+  return (
+    <Card gap="md">
+      <CardHeading title={title} subtitle={summary}>
+        <Toggle
+          label={`${title} alert`}
+          value={isActive}
+          offlineMessage="Connect to change this alert"
+          onChange={(active) => saveAlert.mutate({ id: alert.id, active })}
+        />
+      </CardHeading>
+      <Row gap="md">
+        <Row isFlexible>
+          <CompactFact
+            icon={isActive ? 'paper-plane-outline' : 'pause-circle-outline'}
+            text={isActive ? ALERT_CHANNEL_LABELS[alert.channel] : 'Paused'}
+          />
+        </Row>
+        <TextButton
+          label="View jobs"
+          aria-label={`View jobs for ${title}`}
+          onPress={() => navigation.navigate('Search', { filter: toJobFilter(alert) })}
+        />
+        <TextButton
+          label="Edit"
+          aria-label={`Edit ${title}`}
+          onPress={() => navigation.navigate('AlertEditor', { alert })}
+        />
+      </Row>
+    </Card>
+  );
+}

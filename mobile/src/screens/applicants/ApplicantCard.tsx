@@ -1,0 +1,74 @@
+import { View } from 'react-native';
+import type { Applicant } from '../../api/generated';
+import { Caption } from '../../components/base/AppText';
+import { Avatar } from '../../components/base/Avatar';
+import { Card } from '../../components/base/Card';
+import { CardHeading } from '../../components/base/CardHeading';
+import { CompactFact, CompactFacts } from '../../components/base/Fact';
+import { IconButton } from '../../components/base/IconButton';
+import { Row } from '../../components/base/Layout';
+import { ScoreRing } from '../../components/base/Progress';
+import { Tag } from '../../components/base/Tag';
+import { cardFooterStyles, MAX_CARD_SKILL_COUNT } from '../../components/jobs/cardLayout';
+import { SkillTags } from '../../components/jobs/SkillTags';
+import { formatAge } from '../../lib/dates';
+import { formatExperience, formatHeadline, formatNoticePeriod } from '../../lib/profileFormats';
+import { APPLICANT_STATUS_TAGS, describeHiddenApplicant } from './applicantLabels';
+
+interface ApplicantCardProps {
+  applicant: Applicant;
+  isSelected: boolean;
+  onPress: () => void;
+  onToggleSelection: () => void;
+}
+
+export function ApplicantCard({
+  applicant,
+  isSelected,
+  onPress,
+  onToggleSelection,
+}: ApplicantCardProps): React.JSX.Element {
+  const { profile } = applicant;
+  const title = profile?.name ?? describeHiddenApplicant(applicant);
+
+  return (
+    <View>
+      <Card isSelected={isSelected} onPress={onPress} onLongPress={onToggleSelection}>
+        <CardHeading
+          avatar={<Avatar kind="person" name={profile?.name ?? ''} imageUrl={profile?.photoUrl ?? null} />}
+          title={title}
+          subtitle={profile ? formatHeadline(profile) : 'Profile no longer shared'}
+        >
+          <ScoreRing score={applicant.matchScore} />
+        </CardHeading>
+        {profile && (
+          <>
+            <CompactFacts>
+              <CompactFact icon="location-outline" text={profile.currentCity} />
+              <CompactFact icon="briefcase-outline" text={formatExperience(profile.experienceMonths)} />
+              <CompactFact icon="calendar-outline" text={formatNoticePeriod(profile.noticePeriodDays)} />
+            </CompactFacts>
+            <SkillTags
+              matchedSkills={profile.matchedSkills}
+              otherSkills={profile.missingSkills}
+              maxCount={MAX_CARD_SKILL_COUNT}
+            />
+          </>
+        )}
+        <Row wraps style={cardFooterStyles.footer}>
+          <Tag {...APPLICANT_STATUS_TAGS[applicant.status]} isPill />
+          <Caption>{`Applied ${formatAge(applicant.createdAt)}`}</Caption>
+        </Row>
+      </Card>
+      <IconButton
+        role="checkbox"
+        aria-checked={isSelected}
+        icon={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+        color={isSelected ? 'primary' : 'textSecondary'}
+        label={`Select ${title}`}
+        onPress={onToggleSelection}
+        style={cardFooterStyles.cornerButton}
+      />
+    </View>
+  );
+}

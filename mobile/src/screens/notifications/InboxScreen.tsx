@@ -1,0 +1,101 @@
+import { View } from 'react-native';
+import type { InboxNotification, NotificationKind } from '../../api/generated';
+import { AppText, Caption } from '../../components/base/AppText';
+import { Button } from '../../components/base/Button';
+import { Card } from '../../components/base/Card';
+import { type IconName, IconTile } from '../../components/base/Icon';
+import { IconButton } from '../../components/base/IconButton';
+import { Column, Row } from '../../components/base/Layout';
+import { BackHeader } from '../../components/screen/Header';
+import { Screen } from '../../components/screen/Screen';
+import { EmptyState } from '../../components/states/EmptyState';
+import { PagedList } from '../../components/states/PagedList';
+import { useMarkNotificationsRead, useNotifications, useUnreadCount } from '../../data/notifications';
+import { formatAge } from '../../lib/dates';
+import type { ScreenProps } from '../../navigation/routes';
+import { createStylesHook, radius, type Tone } from '../../theme';
+import { useOpenNotification } from './useOpenNotification';
+
+const ICONS_BY_KIND: Record<NotificationKind, { name: IconName; tone: Tone }> = {
+  status: { name: 'briefcase', tone: 'highlight' },
+  newJob: { name: 'flash', tone: 'warning' },
+  digest: { name: 'newspaper', tone: 'success' },
+};
+
+export function InboxScreen({ navigation }: ScreenProps<'Inbox'>): React.JSX.Element {
+  const notificationsQuery = useNotifications();
+  const unreadCount = useUnreadCount();
+  const markRead = useMarkNotificationsRead();
+  const openNotification = useOpenNotification();
+
+  const header = (
+    <BackHeader title="Inbox">
+      {unreadCount > 0 && (
+        <IconButton
+          icon="checkmark-done"
+          label="Mark all as read"
+          color="primary"
+          offlineMessage="Connect to mark these as read"
+          isBusy={markRead.isPending}
+          onPress={() => markRead.mutate({})}
+        />
+      )}
+    </BackHeader>
+  );
+
+  return (
+    <Screen header={header}>
+      <PagedList
+        query={notificationsQuery}
+        renderItem={(notification) => (
+          <NotificationCard
+            notification={notification}
+            onPress={() => openNotification({ ...notification, notificationId: notification.id })}
+          />
+        )}
+        emptyState={
+          <EmptyState
+            icon="notifications"
+            title="Nothing here yet"
+            message="Answers from companies and jobs that match your alerts arrive here."
+          >
+            <Button label="Create an alert" onPress={() => navigation.navigate('AlertEditor', {})} />
+          </EmptyState>
+        }
+      />
+    </Screen>
+  );
+}
+
+function NotificationCard({
+  notification,
+  onPress,
+}: {
+  notification: InboxNotification;
+  onPress: () => void;
+}): React.JSX.Element {
+  const styles = useStyles();
+  return (
+    <Card onPress={onPress}>
+      <Row gap="md" align="flex-start">
+        <IconTile {...ICONS_BY_KIND[notification.kind]} />
+        <Column isFlexible>
+          <AppText weight={notification.read ? 'regular' : 'semiBold'} numberOfLines={2}>
+            {notification.title}
+          </AppText>
+          <AppText variant="label" weight="regular" color="textSecondary" numberOfLines={2}>
+            {notification.body}
+          </AppText>
+        </Column>
+        <Column gap="sm" align="flex-end">
+          <Caption>{formatAge(notification.sentAt)}</Caption>
+          {!notification.read && <View role="img" aria-label="Unread" style={styles.unreadDot} />}
+        </Column>
+      </Row>
+    </Card>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  unreadDot: { width: 10, height: 10, borderRadius: radius.full, backgroundColor: colors.primary },
+}));
