@@ -18,6 +18,14 @@ describe('throwDatabaseSetupError', () => {
       new ConfigurationError(`${fault} (driver message). Check DATABASE_URL: postgres://mauka@localhost:5432/mauka`),
     );
   });
+
+  it('names a missing password, which node-postgres reports without a code', () => {
+    const error = new Error('SASL: SCRAM-SERVER-FIRST-MESSAGE: client password must be a string');
+
+    expect(() => throwDatabaseSetupError(error, 'postgres://mauka@localhost/mauka')).toThrow(
+      'PostgreSQL requires a password',
+    );
+  });
 });
 
 describe('isDatabaseUnavailableError', () => {

@@ -5,6 +5,7 @@ import { ConfigurationError } from '../config/configuration-error.js';
 const UNAVAILABLE_CODE_PATTERN = /^(ECONN\w+|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|E\w+UNREACH|0800.|53300|57P0.)$/;
 /** node-postgres raises these without a code. */
 const UNAVAILABLE_MESSAGE_PATTERN = /^Connection terminated|timeout exceeded when trying to connect|is not queryable$/;
+const MISSING_PASSWORD_MESSAGE_PATTERN = /client password must be a/;
 
 const FOREIGN_KEY_VIOLATION = '23503';
 const DEADLOCK_DETECTED = '40P01';
@@ -32,9 +33,7 @@ export function isConcurrentChangeError(error: unknown): boolean {
 
 /** Rethrows a failure to open or prepare the database as one message for the operator. */
 export function throwDatabaseSetupError(error: unknown, databaseUrl: string): never {
-  const fault = isDatabaseUnavailableError(error)
-    ? 'PostgreSQL is unreachable'
-    : (SETUP_FAULTS_BY_SQLSTATE[getErrorCode(error) ?? ''] ?? 'The database could not be prepared');
+  const fault = describeSetupFault(error);
   const detail = getCauseMessage(error) || getErrorCode(error);
   const { protocol, username, host, pathname } = new URL(databaseUrl);
 
@@ -44,6 +43,16 @@ export function throwDatabaseSetupError(error: unknown, databaseUrl: string): ne
       cause: error,
     },
   );
+}
+
+function describeSetupFault(error: unknown): string {
+  if (isDatabaseUnavailableError(error)) {
+    return 'PostgreSQL is unreachable';
+  }
+  if (MISSING_PASSWORD_MESSAGE_PATTERN.test(getCauseMessage(error))) {
+    return 'PostgreSQL requires a password';
+  }
+  return SETUP_FAULTS_BY_SQLSTATE[getErrorCode(error) ?? ''] ?? 'The database could not be prepared';
 }
 
 function getCauseMessage(error: unknown): string {

@@ -31,7 +31,8 @@ export class EmailDeliveryService {
 
     await this.mailer.sendMail(
       createJobAlertMail(user.email, {
-        title: notification.title,
+        subject: notification.title,
+        title: notification.kind === 'newJob' ? 'A new job matches your alert' : notification.title,
         jobs: jobs.map((job) => ({
           ...job,
           facts: formatJobFacts(job),

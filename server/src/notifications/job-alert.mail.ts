@@ -2,6 +2,7 @@ import { compileHtmlTemplate } from '../common/html-layout.js';
 import type { MailMessage } from '../mail/mailer.js';
 
 interface JobAlertContent {
+  subject: string;
   title: string;
   jobs: { title: string; companyName: string; facts: string; url: string }[];
   unsubscribeUrl: string;
@@ -21,12 +22,12 @@ const renderHtml = compileHtmlTemplate<JobAlertContent>(`
 <p style="margin:20px 0 0;{{> captionStyle}}">${REASON} <a href="{{unsubscribeUrl}}" style="color:#5A6378">Unsubscribe</a></p>`);
 
 export function createJobAlertMail(email: string, content: JobAlertContent): MailMessage {
-  const { title, jobs, unsubscribeUrl } = content;
+  const { subject, title, jobs, unsubscribeUrl } = content;
   const jobParagraphs = jobs.map((job) => `${job.title} at ${job.companyName}\n${job.facts}\n${job.url}`);
 
   return {
     to: email,
-    subject: title,
+    subject,
     text: [title, ...jobParagraphs, `${REASON}\nUnsubscribe: ${unsubscribeUrl}`].join('\n\n'),
     html: renderHtml(content),
     unsubscribeUrl,
