@@ -50,7 +50,7 @@ export function TabNavigator({ tabs }: { tabs: TabDefinition[] }): React.JSX.Ele
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  bar: { paddingTop: 2, backgroundColor: colors.card, borderTopColor: colors.divider, elevation: 0 },
+  bar: { paddingTop: 2, backgroundColor: colors.card, borderColor: colors.divider, elevation: 0 },
   // The negative margin uses the tab's padding, so that "Applications" fits on a 320 pt screen.
   label: { maxWidth: 80, marginHorizontal: -spacing.sm, fontFamily: fontFamilies.medium, fontSize: 11, lineHeight: 16 },
 }));

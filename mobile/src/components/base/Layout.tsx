@@ -36,6 +36,6 @@ export const layoutStyles = StyleSheet.create({
   flexible: { flex: 1 },
   shrinkable: { flexShrink: 1 },
   row: { flexDirection: 'row' },
-  wrapping: { flexWrap: 'wrap' },
+  wrapping: { flexWrap: 'wrap', alignContent: 'center' },
   screenInset: { paddingHorizontal: spacing.lg },
 });

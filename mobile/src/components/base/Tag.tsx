@@ -9,15 +9,22 @@ interface TagProps {
   tone?: Tone;
   icon?: IconName;
   isPill?: boolean;
+  /** As high as a line of text. */
+  isCompact?: boolean;
 }
 
-export function Tag({ label, tone, icon, isPill }: TagProps): React.JSX.Element {
+export function Tag({ label, tone, icon, isPill, isCompact }: TagProps): React.JSX.Element {
   const styles = useStyles();
   const { fills } = useTheme();
   const color = tone ?? 'textSecondary';
   return (
     <View
-      style={[styles.tag, tone && { backgroundColor: fills[tone], borderColor: fills[tone] }, isPill && styles.pill]}
+      style={[
+        styles.tag,
+        tone && { backgroundColor: fills[tone], borderColor: fills[tone] },
+        isPill && styles.pill,
+        isCompact && styles.compact,
+      ]}
     >
       {icon && <Icon name={icon} size={12} color={color} />}
       <AppText variant="tag" color={color} numberOfLines={1}>
@@ -29,7 +36,7 @@ export function Tag({ label, tone, icon, isPill }: TagProps): React.JSX.Element 
 
 const useStyles = createStylesHook(({ colors }) => ({
   tag: {
-    maxWidth: '100%',
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
@@ -40,5 +47,6 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderColor: colors.divider,
     backgroundColor: colors.background,
   },
+  compact: { paddingHorizontal: 5, paddingVertical: 1 },
   pill: { paddingHorizontal: 9, borderRadius: radius.full },
 }));

@@ -7,5 +7,5 @@ export function CompanyAvatar({ company, size }: { company: CompanySummary; size
 }
 
 export function PremiumTag({ company }: { company: CompanySummary }): React.JSX.Element | null {
-  return company.premium ? <Tag label="Premium" icon="star" tone="warning" /> : null;
+  return company.premium ? <Tag label="Premium" icon="star" tone="warning" isCompact /> : null;
 }

@@ -13,7 +13,7 @@ import { IconButton } from '../base/IconButton';
 import { Row } from '../base/Layout';
 import { ScoreRing } from '../base/Progress';
 import { Tag } from '../base/Tag';
-import { cardFooterStyles, MAX_CARD_SKILL_COUNT } from './cardLayout';
+import { cardFooterStyles } from './cardLayout';
 import { CompanyAvatar, PremiumTag } from './CompanyParts';
 import { SkillTags } from './SkillTags';
 
@@ -41,7 +41,7 @@ export const JobCard = memo(function JobCard({ job, onOpen }: JobCardProps): Rea
           <CompactFact icon="briefcase-outline" text={formatExperienceRange(job)} />
           <CompactFact icon="wallet-outline" text={formatSalaryRange(job)} />
         </CompactFacts>
-        <SkillTags matchedSkills={job.matchedSkills} otherSkills={job.missingSkills} maxCount={MAX_CARD_SKILL_COUNT} />
+        <SkillTags matchedSkills={job.matchedSkills} otherSkills={job.missingSkills} isSingleLine />
         <Row wraps style={cardFooterStyles.footer}>
           {job.applicationId && <Tag label="Applied" tone="info" icon="checkmark-circle" isPill />}
           {job.status === 'closed' && <Tag label="Closed" tone="neutral" icon="lock-closed" isPill />}

@@ -1,30 +1,60 @@
-import { StyleSheet, View } from 'react-native';
-import { Row } from '../base/Layout';
+import { sum } from 'es-toolkit';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { sizes, spacing } from '../../theme';
+import { layoutStyles, Row } from '../base/Layout';
 import { Tag } from '../base/Tag';
+
+/** Estimates in points, because measuring would render every card twice. A tag that is still too wide truncates. */
+const ESTIMATED_WIDTHS = { character: 6.5, padding: 22, checkmark: 16, countTag: 34 };
 
 interface SkillTagsProps {
   matchedSkills?: string[];
   otherSkills: string[];
-  /** Any further skills are shown as a count. */
-  maxCount?: number;
+  /** Shows the tags that fit across a card, and a count of the rest. */
+  isSingleLine?: boolean;
 }
 
-export function SkillTags({ matchedSkills = [], otherSkills, maxCount = Infinity }: SkillTagsProps): React.JSX.Element {
+export function SkillTags({ matchedSkills = [], otherSkills, isSingleLine }: SkillTagsProps): React.JSX.Element {
+  const { width, fontScale } = useWindowDimensions();
   const skills = [...matchedSkills, ...otherSkills];
+  const tagWidths = skills.map((skill, index) => estimateTagWidth(skill, index < matchedSkills.length, fontScale));
+  const visibleCount = isSingleLine
+    ? countFittingTags(tagWidths, width - 2 * (spacing.lg + sizes.cardPadding))
+    : skills.length;
+
   return (
-    <Row wraps style={styles.tags}>
-      {skills.slice(0, maxCount).map((skill, index) =>
+    <Row wraps={!isSingleLine} style={styles.tags}>
+      {skills.slice(0, visibleCount).map((skill, index) =>
         index < matchedSkills.length ? (
-          <View key={skill} accessible role="img" aria-label={`${skill}, matched`} style={styles.matchedTag}>
+          <View key={skill} accessible role="img" aria-label={`${skill}, matched`} style={layoutStyles.shrinkable}>
             <Tag label={skill} tone="success" icon="checkmark" />
           </View>
         ) : (
           <Tag key={skill} label={skill} />
         ),
       )}
-      {skills.length > maxCount && <Tag label={`+${skills.length - maxCount}`} />}
+      {skills.length > visibleCount && (
+        <View>
+          <Tag label={`+${skills.length - visibleCount}`} />
+        </View>
+      )}
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ tags: { flexShrink: 1, gap: 6 }, matchedTag: { maxWidth: '100%' } });
+function estimateTagWidth(skill: string, isMatched: boolean, fontScale: number): number {
+  const { character, padding, checkmark } = ESTIMATED_WIDTHS;
+  return skill.length * character * fontScale + padding + (isMatched ? checkmark : 0);
+}
+
+function countFittingTags(tagWidths: number[], availableWidth: number): number {
+  if (sum(tagWidths) <= availableWidth) {
+    return tagWidths.length;
+  }
+
+  const widthBeforeCount = availableWidth - ESTIMATED_WIDTHS.countTag;
+  const overflowIndex = tagWidths.findIndex((_width, index) => sum(tagWidths.slice(0, index + 1)) > widthBeforeCount);
+  return Math.max(1, overflowIndex);
+}
+
+const styles = StyleSheet.create({ tags: { gap: 6 } });

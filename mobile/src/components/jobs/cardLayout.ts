@@ -1,8 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../theme';
 
-export const MAX_CARD_SKILL_COUNT = 4;
-
 /** The corner button is a sibling of its card, because screen readers cannot reach a button inside a button. */
 export const cardFooterStyles = StyleSheet.create({
   footer: { minHeight: spacing.xl, paddingRight: spacing.xxl, marginBottom: -2 },

@@ -9,7 +9,7 @@ import { IconButton } from '../../components/base/IconButton';
 import { Row } from '../../components/base/Layout';
 import { ScoreRing } from '../../components/base/Progress';
 import { Tag } from '../../components/base/Tag';
-import { cardFooterStyles, MAX_CARD_SKILL_COUNT } from '../../components/jobs/cardLayout';
+import { cardFooterStyles } from '../../components/jobs/cardLayout';
 import { SkillTags } from '../../components/jobs/SkillTags';
 import { formatAge } from '../../lib/dates';
 import { formatExperience, formatHeadline, formatNoticePeriod } from '../../lib/profileFormats';
@@ -48,11 +48,7 @@ export function ApplicantCard({
               <CompactFact icon="briefcase-outline" text={formatExperience(profile.experienceMonths)} />
               <CompactFact icon="calendar-outline" text={formatNoticePeriod(profile.noticePeriodDays)} />
             </CompactFacts>
-            <SkillTags
-              matchedSkills={profile.matchedSkills}
-              otherSkills={profile.missingSkills}
-              maxCount={MAX_CARD_SKILL_COUNT}
-            />
+            <SkillTags matchedSkills={profile.matchedSkills} otherSkills={profile.missingSkills} isSingleLine />
           </>
         )}
         <Row wraps style={cardFooterStyles.footer}>

@@ -83,5 +83,5 @@ export function SearchScreen({ navigation, route }: ScreenProps<'Search'>): Reac
 }
 
 const styles = StyleSheet.create({
-  searchBar: { paddingTop: spacing.sm, paddingRight: spacing.md, marginBottom: spacing.xs },
+  searchBar: { paddingRight: spacing.md },
 });
