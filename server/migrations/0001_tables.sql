@@ -288,9 +288,10 @@ CREATE INDEX "companies_suspended_index" ON "companies" USING btree ("id") WHERE
 CREATE INDEX "job_skills_job_id_index" ON "job_skills" USING btree ("job_id");--> statement-breakpoint
 CREATE INDEX "job_skills_bound_index" ON "job_skills" USING btree ("skill_id","max_skill_points","job_id","min_exp_years","max_exp_years","job_skill_ids");--> statement-breakpoint
 CREATE INDEX "search_terms_term_index" ON "search_terms" USING gist ("term" gist_trgm_ops);--> statement-breakpoint
-CREATE INDEX "jobs_company_id_index" ON "jobs" USING btree ("company_id");--> statement-breakpoint
+CREATE INDEX "jobs_company_index" ON "jobs" USING btree ("company_id","id","status","removed","open_report_count");--> statement-breakpoint
 CREATE INDEX "jobs_newest_index" ON "jobs" USING btree ("posted_at","id") WHERE "jobs"."status" = 'open' and not "jobs"."removed";--> statement-breakpoint
 CREATE INDEX "jobs_domain_index" ON "jobs" USING btree ("domain") WHERE "jobs"."status" = 'open' and not "jobs"."removed";--> statement-breakpoint
+CREATE INDEX "jobs_skill_count_index" ON "jobs" USING btree (cardinality("skill_ids"));--> statement-breakpoint
 CREATE INDEX "jobs_cities_index" ON "jobs" USING gin ("cities") WITH (fastupdate=false) WHERE "jobs"."status" = 'open' and not "jobs"."removed";--> statement-breakpoint
 CREATE INDEX "jobs_skill_ids_index" ON "jobs" USING gin ("skill_ids" gin__int_ops) WITH (fastupdate=false) WHERE "jobs"."status" = 'open' and not "jobs"."removed";--> statement-breakpoint
 CREATE INDEX "jobs_search_vector_index" ON "jobs" USING gin ("search_vector") WITH (fastupdate=false);--> statement-breakpoint

@@ -8,7 +8,7 @@ import { buildMatchScore } from '../matching/match-score.js';
 import { type NewNotification, NotificationsService } from '../notifications/notifications.service.js';
 import { TaskHandler } from '../queue/task-definition.js';
 import { TASK_PRIORITY, TaskQueueService } from '../queue/task-queue.service.js';
-import { ALERT_MATCHES_JOB, REQUESTED_CHANNELS } from './alert-conditions.js';
+import { ALERT_MATCHES_JOB, REQUESTED_CHANNELS, selectJobsToMatch } from './alert-conditions.js';
 import {
   DIGEST_BATCH_TASK,
   type DigestBatchPayload,
@@ -92,9 +92,9 @@ export class DigestService {
       })
       .from(alerts)
       .innerJoin(profiles, eq(profiles.userId, alerts.seekerId))
-      .innerJoin(jobs, ALERT_MATCHES_JOB)
-      .where(and(inArray(alerts.seekerId, seekerIds), isInWindow, notExists(instantAlerts)))
-      .groupBy(profiles.userId, jobs.id)
+      .innerJoin(selectJobsToMatch(transaction, isInWindow), ALERT_MATCHES_JOB)
+      .where(and(inArray(alerts.seekerId, seekerIds), notExists(instantAlerts)))
+      .groupBy(({ userId, jobId, postedAt, score }) => [userId, jobId, postedAt, score])
       .as('matches');
 
     const ranking = sql`${matches.score} desc, ${matches.postedAt} desc, ${matches.jobId} desc`;

@@ -9,7 +9,7 @@ import { JOB_COLUMNS, type JobColumns } from '../jobs/job-rows.js';
 import { MATCH_ALERTS_TASK } from '../jobs/match-alerts.task.js';
 import { NotificationsService } from '../notifications/notifications.service.js';
 import { TaskHandler } from '../queue/task-definition.js';
-import { ALERT_MATCHES_JOB, REQUESTED_CHANNELS } from './alert-conditions.js';
+import { ALERT_MATCHES_JOB, REQUESTED_CHANNELS, selectJobsToMatch } from './alert-conditions.js';
 
 /** Keeps each INSERT below PostgreSQL's limit of 65,535 parameters. */
 const NOTIFICATION_BATCH_SIZE = 1_000;
@@ -54,9 +54,9 @@ export class InstantAlertsService {
     const recipients = await transaction
       .select({ userId: alerts.seekerId, channels: REQUESTED_CHANNELS })
       .from(alerts)
-      .innerJoin(jobs, ALERT_MATCHES_JOB)
+      .innerJoin(selectJobsToMatch(transaction, eq(jobs.id, job.id)), ALERT_MATCHES_JOB)
       .innerJoin(memberships, eq(memberships.seekerId, alerts.seekerId))
-      .where(and(eq(jobs.id, job.id), gt(memberships.expiresAt, this.clock.now())))
+      .where(gt(memberships.expiresAt, this.clock.now()))
       .groupBy(alerts.seekerId);
 
     const content = { jobId: job.id, title: `New job: ${job.title}`, body: `${companyName} · ${formatJobFacts(job)}` };

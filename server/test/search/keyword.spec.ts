@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { createJob, updateJob } from '../support/factories.js';
+import { runQueuedTasks } from '../support/tasks.js';
 import { createJobs, getTitles, searchJobs, searchTitles } from './search-helpers.js';
 
 /** Each row has a keyword, a job that it finds, and similar jobs that it does not find. */
@@ -92,6 +93,16 @@ describe('the keyword of GET /jobs', () => {
 
     expect(await searchTitles({ keyword: 'tessellate' })).toEqual([job.title]);
     expect(await searchTitles({ keyword: 'kestrel' })).toEqual([]);
+  });
+
+  it('finds all jobs of a larger company by its latest name once the queued tasks have run', async () => {
+    const [{ recruiter }] = await createJobs(Array(17).fill({}), { name: 'Kestrel' });
+    await recruiter.client.put('/company').send({ name: 'Deodar', size: '1-10' }).expect(200);
+    await recruiter.client.put('/company').send({ name: 'Tessellate', size: '1-10' }).expect(200);
+
+    await runQueuedTasks();
+
+    expect(await searchJobs({ companyName: 'Tessellate' })).toMatchObject({ totalCount: 17 });
   });
 });
 

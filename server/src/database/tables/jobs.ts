@@ -42,9 +42,11 @@ export const jobs = pgTable(
   (table) => {
     const isOpen = sql`${table.status} = 'open' and not ${table.removed}`;
     return [
-      index().on(table.companyId),
+      // The last three columns give a company's counts in an index-only scan.
+      index('jobs_company_index').on(table.companyId, table.id, table.status, table.removed, table.openReportCount),
       index('jobs_newest_index').on(table.postedAt, table.id).where(isOpen),
       index().on(table.domain).where(isOpen),
+      index('jobs_skill_count_index').on(sql`cardinality(${table.skillIds})`),
       index().using('gin', table.cities).where(isOpen).with({ fastupdate: false }),
       index().using('gin', table.skillIds.op('gin__int_ops')).where(isOpen).with({ fastupdate: false }),
       index().using('gin', table.searchVector).with({ fastupdate: false }),
