@@ -1,8 +1,6 @@
 import { Body, Controller, Get, Patch, Post, Query, StreamableFile } from '@nestjs/common';
-import { ApiDefaultResponse, ApiOkResponse } from '@nestjs/swagger';
 import { CurrentUser, CurrentUserId, Roles } from '../common/access.decorators.js';
-import { errorResponseSchema } from '../common/error-response.js';
-import { IdParam, JsonResponse } from '../common/route.decorators.js';
+import { IdParam, JsonResponse, RawResponse } from '../common/route.decorators.js';
 import type { UserRow } from '../database/tables/index.js';
 import { formatApplicantsCsv } from './applicants-csv.js';
 import {
@@ -43,8 +41,7 @@ export class ApplicantsController {
   }
 
   @Get('jobs/:id/applicants.csv')
-  @ApiOkResponse({ content: { 'text/csv': { schema: { type: 'string' } } } })
-  @ApiDefaultResponse({ standardSchema: errorResponseSchema })
+  @RawResponse('text/csv')
   async exportApplicants(
     @CurrentUserId() recruiterId: string,
     @IdParam() jobId: string,

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createTextSchema } from '../common/field-schemas.js';
+import { createNameSchema, createTextSchema } from '../common/field-schemas.js';
 import { createPageSchema, pageQuerySchema } from '../common/pagination.js';
 import { domainEnum } from '../database/tables/index.js';
 import { canonicalizeSkills, findCities } from './catalog.js';
@@ -15,13 +15,8 @@ export const domainListSchema = z
   .max(domainEnum.enumValues.length)
   .overwrite((domains) => [...new Set(domains)]);
 
-const skillSchema = createTextSchema('A skill', MAX_SKILL_LENGTH).refine(
-  (skill) => /[\p{L}\p{N}]/u.test(skill),
-  'A skill needs at least one letter or digit.',
-);
-
 export const skillListSchema = z
-  .array(skillSchema)
+  .array(createNameSchema('A skill', MAX_SKILL_LENGTH))
   .transform(canonicalizeSkills)
   .refine((skills) => skills.length <= MAX_SKILL_COUNT, `Choose up to ${MAX_SKILL_COUNT} skills.`);
 

@@ -8,6 +8,8 @@ export const MAX_EXPERIENCE_YEARS = 30;
 const CONTROL_CHARACTER_PATTERN = /[^\P{Cc}\t\n]/u;
 /** A colon that is followed by a digit starts a port, as in `example.com:8080`. */
 const URL_SCHEME_PATTERN = /^[a-z][a-z\d+.-]*:(?!\d)/i;
+/** Excludes spaces and a user name: `brand.com@other.com` leads to other.com, which would mislead its reader. */
+const WEB_URL_PATTERN = /^https?:\/\/[^\s/?#@]+([/?#]\S*)?$/i;
 
 /** Text that keeps its line breaks. `label` starts the error messages. */
 export function createMultilineTextSchema(label: string, maxLength: number): z.ZodString {
@@ -22,6 +24,13 @@ export function createMultilineTextSchema(label: string, maxLength: number): z.Z
 /** Single-line text, with each run of whitespace reduced to one space. */
 export function createTextSchema(label: string, maxLength: number): z.ZodString {
   return createMultilineTextSchema(label, maxLength).overwrite((text) => text.replace(/\s+/g, ' '));
+}
+
+/** Single-line text that cannot be blank, invisible or only punctuation. */
+export function createNameSchema(label: string, maxLength: number): z.ZodString {
+  return createTextSchema(label, maxLength)
+    .min(1)
+    .refine((text) => /[\p{L}\p{N}]/u.test(text), `${label} needs at least one letter or digit.`);
 }
 
 /** Accepts null, and reads a blank string as null. */
@@ -55,7 +64,7 @@ export const queryBooleanSchema = z.union([z.boolean(), z.stringbool()]);
 
 export const webUrlSchema = createTextSchema('The web address', MAX_URL_LENGTH)
   .overwrite((url) => (URL_SCHEME_PATTERN.test(url) ? url : `https://${url}`))
-  .pipe(z.httpUrl('Enter a web address such as example.com.'));
+  .pipe(z.httpUrl('Enter a web address such as example.com.').regex(WEB_URL_PATTERN));
 
 export const experienceYearsSchema = z
   .int(`Experience must be a whole number of years from 0 to ${MAX_EXPERIENCE_YEARS}.`)

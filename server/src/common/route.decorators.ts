@@ -1,5 +1,5 @@
 import { applyDecorators, HttpCode, HttpStatus, Param, SerializeOptions } from '@nestjs/common';
-import { ApiDefaultResponse, ApiNoContentResponse, ApiResponse } from '@nestjs/swagger';
+import { ApiDefaultResponse, ApiNoContentResponse, ApiOkResponse, ApiResponse } from '@nestjs/swagger';
 import type { z } from 'zod';
 import { errorResponseSchema } from './error-response.js';
 import { idSchema } from './field-schemas.js';
@@ -10,6 +10,15 @@ export function JsonResponse(schema: z.ZodType, status = HttpStatus.OK): MethodD
     HttpCode(status),
     SerializeOptions({ schema }),
     ApiResponse({ status, standardSchema: schema }),
+    ApiDefaultResponse({ standardSchema: errorResponseSchema }),
+  );
+}
+
+/** Documents a response that is a page or a file. */
+export function RawResponse(mediaType: string): MethodDecorator {
+  return applyDecorators(
+    HttpCode(HttpStatus.OK),
+    ApiOkResponse({ content: { [mediaType]: { schema: { type: 'string' } } } }),
     ApiDefaultResponse({ standardSchema: errorResponseSchema }),
   );
 }

@@ -1,21 +1,15 @@
 import { z } from 'zod';
-import { allowBlank, createTextSchema, webUrlSchema } from '../common/field-schemas.js';
+import { allowBlank, createNameSchema, webUrlSchema } from '../common/field-schemas.js';
 import { companySizeEnum } from '../database/tables/index.js';
 
 const MAX_NAME_LENGTH = 100;
-/** Excludes spaces and a user name: `brand.com@other.com` leads to other.com, and could mislead a reviewing admin. */
-const WEBSITE_PATTERN = /^https?:\/\/[^\s/?#@]+([/?#]\S*)?$/i;
-
-const websiteSchema = webUrlSchema.refine((url) => WEBSITE_PATTERN.test(url), 'Enter a website such as example.com.');
 
 const companySizeSchema = z.enum(companySizeEnum.enumValues, 'Choose the company size.').meta({ id: 'CompanySize' });
 
 export const saveCompanyRequestSchema = z
   .object({
-    name: createTextSchema('The company name', MAX_NAME_LENGTH)
-      .min(1)
-      .refine((name) => /[\p{L}\p{N}]/u.test(name), 'The company name needs at least one letter or digit.'),
-    website: allowBlank(websiteSchema).optional(),
+    name: createNameSchema('The company name', MAX_NAME_LENGTH),
+    website: allowBlank(webUrlSchema).optional(),
     size: companySizeSchema,
   })
   .meta({ id: 'SaveCompanyRequest' });

@@ -1,8 +1,7 @@
 import { Controller, Get, Header, StreamableFile } from '@nestjs/common';
-import { ApiProduces } from '@nestjs/swagger';
 import { SkipThrottle } from '@nestjs/throttler';
 import { Public } from '../common/access.decorators.js';
-import { IdParam } from '../common/route.decorators.js';
+import { IdParam, RawResponse } from '../common/route.decorators.js';
 import { FilesService } from './files.service.js';
 import { getImageKey } from './images.js';
 
@@ -14,7 +13,7 @@ export class ImagesController {
   constructor(private readonly filesService: FilesService) {}
 
   @Get(':id.webp')
-  @ApiProduces('image/webp')
+  @RawResponse('image/webp')
   @Header('Cache-Control', 'private, max-age=31536000, immutable')
   @Header('Cross-Origin-Resource-Policy', 'cross-origin')
   async getImage(@IdParam() imageId: string): Promise<StreamableFile> {

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { createCityListSchema, domainSchema, skillListSchema } from '../catalog/catalog.schemas.js';
 import {
   createMultilineTextSchema,
-  createTextSchema,
+  createNameSchema,
   experienceYearsSchema,
   salaryLpaSchema,
   timestampSchema,
@@ -16,9 +16,10 @@ const MAX_CITY_COUNT = 15;
 const MAX_DESCRIPTION_LENGTH = 10_000;
 
 const jobFieldsSchema = z.object({
-  title: createTextSchema('The job title', MAX_TITLE_LENGTH)
-    .min(MIN_TITLE_LENGTH, `The job title needs at least ${MIN_TITLE_LENGTH} characters.`)
-    .refine((title) => /[\p{L}\p{N}]/u.test(title), 'The job title needs at least one letter or digit.'),
+  title: createNameSchema('The job title', MAX_TITLE_LENGTH).min(
+    MIN_TITLE_LENGTH,
+    `The job title needs at least ${MIN_TITLE_LENGTH} characters.`,
+  ),
   domain: domainSchema,
   skills: skillListSchema,
   cities: createCityListSchema(MAX_CITY_COUNT),

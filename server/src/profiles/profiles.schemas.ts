@@ -9,6 +9,7 @@ import {
 } from '../catalog/catalog.schemas.js';
 import {
   allowBlank,
+  createNameSchema,
   createTextSchema,
   salaryLpaSchema,
   timestampSchema,
@@ -37,7 +38,7 @@ const phoneNumberSchema = createTextSchema('The phone number', MAX_TEXT_LENGTH)
 
 export const updateProfileRequestSchema = z
   .object({
-    name: createTextSchema('Your name', MAX_TEXT_LENGTH).min(1),
+    name: createNameSchema('Your name', MAX_TEXT_LENGTH),
     currentCity: citySchema,
     phoneNumber: allowBlank(phoneNumberSchema),
     portfolioUrl: allowBlank(webUrlSchema),

@@ -1,8 +1,7 @@
 import { Body, Controller, Delete, Get, Header, Param, Put, Res, StreamableFile } from '@nestjs/common';
-import { ApiProduces } from '@nestjs/swagger';
 import type { Response } from 'express';
 import { CurrentUserId, Public, Roles } from '../common/access.decorators.js';
-import { JsonResponse } from '../common/route.decorators.js';
+import { JsonResponse, RawResponse } from '../common/route.decorators.js';
 import { FileUpload, RequiredFile } from '../files/file-upload.decorators.js';
 import {
   type Profile,
@@ -51,7 +50,7 @@ export class ResumesController {
 
   @Get('resumes/:token')
   @Public()
-  @ApiProduces('application/pdf')
+  @RawResponse('application/pdf')
   @Header('Cache-Control', 'no-store')
   async downloadResume(
     @Param('token') token: string,

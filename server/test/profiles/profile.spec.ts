@@ -69,6 +69,8 @@ describe('PUT /profile', () => {
     ['expectedSalaryLpa', 'Enter the salary in lakhs a year, such as 12 for ₹12,00,000.', 1_200_000],
     ['phoneNumber', 'Enter a valid phone number, such as 98765 43210.', '12345'],
     ['portfolioUrl', 'Enter a web address such as example.com.', 'javascript:alert(1)'],
+    ['portfolioUrl', 'Enter a web address such as example.com.', 'github.com@other.example'],
+    ['name', 'Your name needs at least one letter or digit.', '\u200B'],
   ])('refuses %s with: %s', async (fieldName, message, value) => {
     const { body } = await updateNewProfile({ [fieldName]: value });
 
