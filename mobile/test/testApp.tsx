@@ -1,6 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import axios from 'axios';
 import MockAdapter from 'axios-mock-adapter';
+import { AppState, RefreshControl } from 'react-native';
 import { App } from '../src/App';
 import { writeAccountValue } from '../src/lib/accountStorage';
 import { createFakeServices } from './fakeServices';
@@ -52,6 +53,20 @@ export async function advanceTime(durationMs = SETTLE_DURATION_MS) {
 export async function setOnline(isOnline) {
   const [listener] = services.connectivity.subscribe.mock.lastCall;
   await act(async () => listener(isOnline));
+}
+
+export async function returnToForeground() {
+  const listeners = AppState.addEventListener.mock.calls.map(([, listener]) => listener);
+  for (const state of ['background', 'active']) {
+    await act(async () => listeners.forEach((listener) => listener(state)));
+  }
+  await advanceTime(0);
+}
+
+/** Pulls the list of the screen that was mounted last. */
+export async function pullToRefresh() {
+  await act(async () => void fireEvent(screen.UNSAFE_getAllByType(RefreshControl).at(-1), 'refresh'));
+  await advanceTime(0);
 }
 
 export async function pressControl(name, role = 'button') {
