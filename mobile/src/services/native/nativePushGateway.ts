@@ -1,9 +1,11 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
-import { pushDataSchema, type PushGateway } from '../pushGateway';
+import { type PushData, pushDataSchema, type PushGateway } from '../pushGateway';
 
 /** Equals `defaultChannel` in app.json. */
 const ANDROID_CHANNEL_ID = 'default';
+const HAS_REQUESTED_PERMISSION_KEY = 'hasRequestedPushPermission';
 
 export function createNativePushGateway(): PushGateway {
   Notifications.setNotificationHandler({
@@ -16,12 +18,21 @@ export function createNativePushGateway(): PushGateway {
   });
 
   return {
-    getPermission: async () => (await Notifications.getPermissionsAsync()).status,
+    async getPermission() {
+      const { status, canAskAgain } = await Notifications.getPermissionsAsync();
+      // Android 13 gives this same response before the first prompt and after one refusal.
+      if (status === 'denied' && canAskAgain) {
+        return (await AsyncStorage.getItem(HAS_REQUESTED_PERMISSION_KEY)) ? 'denied' : 'undetermined';
+      }
+      return status;
+    },
 
     async requestPermission() {
       // Android 13 shows its permission prompt only after a channel exists.
       await createAndroidChannel();
-      return (await Notifications.requestPermissionsAsync()).status;
+      const { status } = await Notifications.requestPermissionsAsync();
+      await AsyncStorage.setItem(HAS_REQUESTED_PERMISSION_KEY, 'true');
+      return status;
     },
 
     async register() {
@@ -36,7 +47,7 @@ export function createNativePushGateway(): PushGateway {
 
     onReceive(handler) {
       const reportPush = (notification: Notifications.Notification, wasTapped: boolean): void => {
-        const { data } = pushDataSchema.safeParse(notification.request.content.data);
+        const data = parsePushData(notification.request);
         if (data) {
           handler({ data, wasTapped });
         }
@@ -58,6 +69,12 @@ export function createNativePushGateway(): PushGateway {
       return () => subscriptions.forEach((subscription) => subscription.remove());
     },
   };
+}
+
+/** On iOS, `content.data` is only the payload's "body" key. The custom keys of an APNs payload are in the trigger. */
+function parsePushData({ content, trigger }: Notifications.NotificationRequest): PushData | undefined {
+  const apnsPayload = trigger && 'payload' in trigger ? trigger.payload : undefined;
+  return pushDataSchema.safeParse(content.data).data ?? pushDataSchema.safeParse(apnsPayload).data;
 }
 
 async function createAndroidChannel(): Promise<void> {

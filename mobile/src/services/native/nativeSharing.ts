@@ -6,6 +6,10 @@ import type { DownloadedFile, Sharing } from '../services';
 
 const DIRECTORY_NAME = 'downloads';
 const FLAG_GRANT_READ_URI_PERMISSION = 1;
+/** Reserved in file names, or left unescaped by expo-file-system and then rejected by Android's `java.net.URI`. */
+const UNSAFE_NAME_CHARACTERS = /[/\\:*?"<>|[\]^]/g;
+/** A file name holds 255 bytes, and a code point takes up to 4. */
+const MAX_NAME_LENGTH_CODE_POINTS = 63;
 
 export const nativeSharing: Sharing = {
   async shareText(text) {
@@ -36,8 +40,14 @@ export const nativeSharing: Sharing = {
 };
 
 function writeFile({ name, bytes }: DownloadedFile): File {
-  const file = new File(Paths.cache, DIRECTORY_NAME, name.replace(/[/\\:*?"<>|]/g, '-'));
+  const file = new File(Paths.cache, DIRECTORY_NAME, sanitizeFileName(name));
   file.create({ intermediates: true, overwrite: true });
   file.write(bytes);
   return file;
+}
+
+function sanitizeFileName(name: string): string {
+  const extension = /\.\w{1,4}$/.exec(name)?.[0] ?? '';
+  const stem = name.slice(0, name.length - extension.length).replace(UNSAFE_NAME_CHARACTERS, '-');
+  return [...stem].slice(0, MAX_NAME_LENGTH_CODE_POINTS - extension.length).join('') + extension;
 }

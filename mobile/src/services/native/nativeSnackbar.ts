@@ -1,3 +1,4 @@
+import { AccessibilityInfo, Keyboard, Platform } from 'react-native';
 import { initialWindowMetrics } from 'react-native-safe-area-context';
 import { Snackbar as NativeSnackbar } from 'react-native-snackbar';
 import { sizes, snackbarColors } from '../../theme';
@@ -12,10 +13,23 @@ export const nativeSnackbar: Snackbar = {
       text,
       numberOfLines: MAX_LINE_COUNT,
       duration: action ? ACTION_DURATION_MS : NativeSnackbar.LENGTH_LONG,
-      marginBottom: sizes.actionBar + (initialWindowMetrics?.insets.bottom ?? 0),
+      marginBottom: sizes.actionBar + getBottomInset(),
       textColor: snackbarColors.text,
       backgroundColor: snackbarColors.background,
       action: action && { text: action.label, textColor: snackbarColors.action, onPress: action.onPress },
     });
+
+    // Android's snackbar announces itself.
+    if (Platform.OS === 'ios') {
+      AccessibilityInfo.announceForAccessibility(text);
+    }
   },
 };
+
+/** iOS measures `marginBottom` from the window's edge, behind the keyboard. Android adds the window's insets itself. */
+function getBottomInset(): number {
+  if (Platform.OS === 'android') {
+    return 0;
+  }
+  return Keyboard.metrics()?.height ?? initialWindowMetrics?.insets.bottom ?? 0;
+}
