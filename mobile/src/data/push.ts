@@ -27,7 +27,11 @@ export function useRequestPushPermission(): UseMutationResult<PushPermission, Er
       const permission = await pushGateway.getPermission();
       return permission === 'undetermined' ? pushGateway.requestPermission() : permission;
     },
-    onSuccess: (permission) => queryClient.setQueryData(queryKeys.pushPermission, permission),
+    async onSuccess(permission) {
+      // Closing the prompt starts a refresh, which can read the state from before the answer.
+      await queryClient.cancelQueries({ queryKey: queryKeys.pushPermission });
+      queryClient.setQueryData(queryKeys.pushPermission, permission);
+    },
   });
 }
 

@@ -12,6 +12,7 @@ import { ProfileEditorScreen } from '../screens/profile/ProfileEditorScreen';
 import { ResumeScreen } from '../screens/profile/ResumeScreen';
 import { SearchScreen } from '../screens/search/SearchScreen';
 import { StartupScreen } from '../screens/startup/StartupScreen';
+import { SeekerSubscriptions } from './SeekerSubscriptions';
 import { SeekerTabs } from './SeekerTabs';
 import { Stack, STACK_OPTIONS } from './Stack';
 
@@ -26,19 +27,23 @@ export function SeekerNavigator(): React.JSX.Element {
   }
 
   return (
-    <Stack.Navigator screenOptions={STACK_OPTIONS}>
-      <Stack.Screen name="Tabs" component={SeekerTabs} />
-      <Stack.Screen name="Search" component={SearchScreen} />
-      <Stack.Screen name="Job" component={JobScreen} />
-      <Stack.Screen name="Company" component={CompanyScreen} />
-      <Stack.Screen name="Application" component={ApplicationScreen} />
-      <Stack.Screen name="Inbox" component={InboxScreen} />
-      <Stack.Screen name="Digest" component={DigestScreen} />
-      <Stack.Screen name="AlertEditor" component={AlertEditorScreen} />
-      <Stack.Screen name="ProfileEditor" component={ProfileEditorScreen} />
-      <Stack.Screen name="Resume" component={ResumeScreen} />
-      <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
-      <Stack.Screen name="Privacy" component={PrivacyScreen} />
-    </Stack.Navigator>
+    <>
+      <Stack.Navigator screenOptions={STACK_OPTIONS}>
+        <Stack.Screen name="Tabs" component={SeekerTabs} />
+        <Stack.Screen name="Search" component={SearchScreen} />
+        <Stack.Screen name="Job" component={JobScreen} />
+        <Stack.Screen name="Company" component={CompanyScreen} />
+        <Stack.Screen name="Application" component={ApplicationScreen} />
+        <Stack.Screen name="Inbox" component={InboxScreen} />
+        <Stack.Screen name="Digest" component={DigestScreen} />
+        <Stack.Screen name="AlertEditor" component={AlertEditorScreen} />
+        <Stack.Screen name="ProfileEditor" component={ProfileEditorScreen} />
+        <Stack.Screen name="Resume" component={ResumeScreen} />
+        <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
+        <Stack.Screen name="Privacy" component={PrivacyScreen} />
+      </Stack.Navigator>
+      {/* Must follow the navigator, whose mount effect overwrites any navigation dispatched by an earlier effect. */}
+      <SeekerSubscriptions />
+    </>
   );
 }

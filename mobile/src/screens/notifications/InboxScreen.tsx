@@ -80,16 +80,18 @@ function NotificationCard({
       <Row gap="md" align="flex-start">
         <IconTile {...ICONS_BY_KIND[notification.kind]} />
         <Column isFlexible>
-          <AppText weight={notification.read ? 'regular' : 'semiBold'} numberOfLines={2}>
-            {notification.title}
-          </AppText>
+          <Row align="flex-start">
+            <AppText weight={notification.read ? 'regular' : 'semiBold'} numberOfLines={2} isFlexible>
+              {notification.title}
+            </AppText>
+            <Row gap="xs" style={styles.age}>
+              {!notification.read && <View role="img" aria-label="Unread" style={styles.unreadDot} />}
+              <Caption>{formatAge(notification.sentAt)}</Caption>
+            </Row>
+          </Row>
           <AppText variant="label" weight="regular" color="textSecondary" numberOfLines={2}>
             {notification.body}
           </AppText>
-        </Column>
-        <Column gap="sm" align="flex-end">
-          <Caption>{formatAge(notification.sentAt)}</Caption>
-          {!notification.read && <View role="img" aria-label="Unread" style={styles.unreadDot} />}
         </Column>
       </Row>
     </Card>
@@ -97,5 +99,6 @@ function NotificationCard({
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  unreadDot: { width: 10, height: 10, borderRadius: radius.full, backgroundColor: colors.primary },
+  age: { paddingTop: 2 },
+  unreadDot: { width: 8, height: 8, borderRadius: radius.full, backgroundColor: colors.primary },
 }));

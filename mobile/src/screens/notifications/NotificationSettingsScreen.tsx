@@ -22,7 +22,7 @@ const SETTINGS: Setting[] = [
     name: 'statusPushes',
     icon: 'briefcase',
     title: 'Application pushes',
-    subtitle: 'When a company views or answers you',
+    subtitle: 'When a company responds',
   },
   { name: 'alertPushes', icon: 'flash', title: 'Alert pushes', subtitle: 'New jobs that match your alerts' },
   { name: 'alertEmails', icon: 'mail', title: 'Alert e-mails', subtitle: 'The same jobs, by e-mail' },
