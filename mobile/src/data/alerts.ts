@@ -21,9 +21,11 @@ export function useSaveAlert(): UseMutationResult<Alert, Error, SaveAlertRequest
   return useMutation({
     mutationFn: async ({ id, ...fields }) =>
       (await (id ? api.patch<Alert>(`/alerts/${id}`, fields) : api.post<Alert>('/alerts', fields))).data,
-    onSuccess: (savedAlert, { id }) =>
+    onSuccess: (savedAlert) =>
       updateCachedAlerts(queryClient, (alerts) =>
-        id ? alerts.map((alert) => (alert.id === id ? savedAlert : alert)) : [...alerts, savedAlert],
+        alerts.some(({ id }) => id === savedAlert.id)
+          ? alerts.map((alert) => (alert.id === savedAlert.id ? savedAlert : alert))
+          : [...alerts, savedAlert],
       ),
   });
 }
@@ -38,6 +40,8 @@ export function useDeleteAlert(): UseMutationResult<unknown, Error, string> {
   });
 }
 
-function updateCachedAlerts(queryClient: QueryClient, updateAlerts: (alerts: Alert[]) => Alert[]): void {
+async function updateCachedAlerts(queryClient: QueryClient, updateAlerts: (alerts: Alert[]) => Alert[]): Promise<void> {
+  // The response of a refresh that began before this change would undo it. A first load must still finish.
+  await queryClient.cancelQueries({ queryKey: queryKeys.alerts, predicate: ({ state }) => state.data !== undefined });
   queryClient.setQueryData<AlertList>(queryKeys.alerts, (list) => list && { ...list, items: updateAlerts(list.items) });
 }

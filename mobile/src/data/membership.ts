@@ -1,4 +1,5 @@
 import {
+  type QueryClient,
   useMutation,
   type UseMutationResult,
   useQuery,
@@ -6,6 +7,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { type AxiosInstance, HttpStatusCode } from 'axios';
+import { noop } from 'es-toolkit';
 import { z } from 'zod';
 import { ApiError, hasStatus } from '../api/apiError';
 import type { Membership } from '../api/generated';
@@ -14,6 +16,13 @@ import { useApi } from '../context/SessionContext';
 import { deleteAccountValue, readAccountValue, writeAccountValue } from '../lib/accountStorage';
 import { queryKeys } from './client/queryKeys';
 
+const ACTIVATION_RETRY_INTERVAL_MS = 30_000;
+
+export interface MembershipState extends Membership {
+  /** True from a payment until the server has accepted or rejected its receipt. */
+  hasPendingReceipt: boolean;
+}
+
 type MembershipMutation = UseMutationResult<Membership, Error, void>;
 
 export function hasBenefits({ status }: Membership): boolean {
@@ -21,14 +30,19 @@ export function hasBenefits({ status }: Membership): boolean {
 }
 
 /** Also redeems a purchase that was paid for but has not reached the server. */
-export function useMembership(): UseQueryResult<Membership> {
+export function useMembership(): UseQueryResult<MembershipState> {
   const api = useApi();
   return useQuery({
     queryKey: queryKeys.membership,
     async queryFn() {
-      const pendingReceiptId = await readPendingReceiptId();
-      return redeemValidReceipts(api, pendingReceiptId ? [pendingReceiptId] : []);
+      const receiptId = await readPendingReceiptId();
+      if (receiptId) {
+        // After a failure the receipt is still pending, which the result reports.
+        await redeemReceipt(api, receiptId).catch(noop);
+      }
+      return { ...(await fetchMembership(api)), hasPendingReceipt: (await readPendingReceiptId()) !== null };
     },
+    refetchInterval: ({ state }) => (state.data?.hasPendingReceipt ? ACTIVATION_RETRY_INTERVAL_MS : false),
   });
 }
 
@@ -41,17 +55,26 @@ export function useMembershipPrice(): UseQueryResult<string | null> {
   });
 }
 
-export function useBuyMembership(): MembershipMutation {
+/** Only takes the payment. Activation is a separate mutation, so that retrying it can never open the store again. */
+export function useBuyMembership(): UseMutationResult<void, Error, void> {
   const { billingGateway } = useServices();
-  return useMembershipMutation(async (api) => {
-    // A retry redeems the receipt that was already paid for, instead of charging again.
-    const receiptId = (await readPendingReceiptId()) ?? (await billingGateway.purchase());
-    if (!receiptId) {
-      throw new ApiError('The purchase was not completed, and you were not charged.', 'refused');
-    }
+  const queryClient = useQueryClient();
+  return useMutation({
+    async mutationFn() {
+      const receiptId = await billingGateway.purchase();
+      if (!receiptId) {
+        throw new ApiError('The purchase was not completed, and you were not charged.', 'refused');
+      }
+      await writeAccountValue('pendingReceiptId', receiptId);
+    },
+    onSuccess: () => updateCachedMembership(queryClient),
+  });
+}
 
-    await writeAccountValue('pendingReceiptId', receiptId);
-    return redeemReceipt(api, receiptId);
+export function useActivateMembership(): MembershipMutation {
+  return useMembershipMutation(async (api) => {
+    const receiptId = await readPendingReceiptId();
+    return receiptId ? redeemReceipt(api, receiptId) : fetchMembership(api);
   });
 }
 
@@ -69,12 +92,25 @@ function useMembershipMutation(changeMembership: (api: AxiosInstance) => Promise
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: () => changeMembership(api),
-    async onSuccess(membership) {
-      // Returning from the store starts a refresh, whose older response must not replace this one.
-      await queryClient.cancelQueries({ queryKey: queryKeys.membership });
-      queryClient.setQueryData(queryKeys.membership, membership);
-    },
+    onSettled: (membership) => updateCachedMembership(queryClient, membership),
   });
+}
+
+/** Without `membership`, updates only `hasPendingReceipt`. */
+async function updateCachedMembership(queryClient: QueryClient, membership?: Membership): Promise<void> {
+  const hasPendingReceipt = (await readPendingReceiptId()) !== null;
+  if (membership) {
+    // Returning from the store starts a refresh, whose older response must not replace this one.
+    await queryClient.cancelQueries({ queryKey: queryKeys.membership });
+  }
+  queryClient.setQueryData<MembershipState>(
+    queryKeys.membership,
+    (state) => state && { ...state, ...membership, hasPendingReceipt },
+  );
+}
+
+async function fetchMembership(api: AxiosInstance): Promise<Membership> {
+  return (await api.get<Membership>('/membership')).data;
 }
 
 function readPendingReceiptId(): Promise<string | null> {
@@ -90,7 +126,7 @@ async function redeemValidReceipts(api: AxiosInstance, receiptIds: string[]): Pr
       }
     });
   }
-  return (await api.get<Membership>('/membership')).data;
+  return fetchMembership(api);
 }
 
 /** A receipt stays pending until the server has accepted or rejected it. */

@@ -54,11 +54,11 @@ export function AlertEditorScreen({ route }: ScreenProps<'AlertEditor'>): React.
     isSaved: saveAlert.isSuccess || deleteAlert.isSuccess,
   });
 
-  const saveWithChannel = (channel: AlertChannel): void =>
-    saveAlert.mutate(
-      { ...filter, id: alert?.id, channel },
-      { onSuccess: () => snackbar.showMessage({ text: 'Alert saved.' }) },
-    );
+  const saveWithChannel = (channel: AlertChannel): void => {
+    const text =
+      channel === selectedChannel ? 'Alert saved.' : 'Alert saved. Notifications are off, so it will come by e-mail.';
+    saveAlert.mutate({ ...filter, id: alert?.id, channel }, { onSuccess: () => snackbar.showMessage({ text }) });
+  };
   const submitAlert = (): void => {
     if (selectedChannel === 'email') {
       saveWithChannel('email');

@@ -1,35 +1,49 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
+import { StyleSheet } from 'react-native';
 import type { AlertList } from '../../api/generated';
-import { Caption } from '../../components/base/AppText';
+import { AppText, Caption } from '../../components/base/AppText';
+import { Row } from '../../components/base/Layout';
 import { Menu, MenuButton } from '../../components/base/Menu';
-import { Section } from '../../components/base/Section';
 import { TextButton } from '../../components/base/TextButton';
 import { TabHeader } from '../../components/screen/Header';
 import { Screen } from '../../components/screen/Screen';
-import { QueryContent } from '../../components/states/QueryContent';
+import { ScrollContent } from '../../components/screen/ScrollContent';
+import { QueryFallback } from '../../components/states/QueryFallback';
 import { ListSkeleton } from '../../components/states/Skeleton';
 import { useAlerts, useSaveAlert } from '../../data/alerts';
+import { useMembership } from '../../data/membership';
 import { usePushPermission } from '../../data/push';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useRefreshControl } from '../../hooks/useRefreshControl';
+import { spacing } from '../../theme';
 import { PushPermissionNotice } from '../notifications/PushPermissionNotice';
 import { AlertCard } from './AlertCard';
+import { DisabledChannelNotice } from './DisabledChannelNotice';
 import { MembershipCard } from './MembershipCard';
 
 export function AlertsScreen(): React.JSX.Element {
   const alertsQuery = useAlerts();
+  const membershipQuery = useMembership();
+  const refreshControl = useRefreshControl({
+    isStale: alertsQuery.isStale,
+    refetch(options) {
+      void membershipQuery.refetch(options);
+      return alertsQuery.refetch(options);
+    },
+  });
   useEmailFallback(alertsQuery.data);
 
   return (
     <Screen header={<TabHeader icon="flash" title="Alerts" />}>
-      <QueryContent query={alertsQuery} skeleton={<ListSkeleton hasDetails />}>
-        {(alertList) => (
-          <>
-            <MembershipCard />
-            <AlertsSection alertList={alertList} />
-          </>
+      <ScrollContent refreshControl={refreshControl}>
+        <MembershipCard />
+        {alertsQuery.data ? (
+          <AlertsSection alertList={alertsQuery.data} />
+        ) : (
+          <QueryFallback query={alertsQuery} skeleton={<ListSkeleton />} />
         )}
-      </QueryContent>
+      </ScrollContent>
     </Screen>
   );
 }
@@ -54,15 +68,23 @@ function AlertsSection({ alertList: { items: alerts, maxCount } }: { alertList: 
   const isFull = alerts.length >= maxCount;
 
   return (
-    <Section
-      title="Your alerts"
-      accessory={!isFull && <TextButton icon="add" label="New alert" onPress={createAlert} />}
-    >
+    <>
+      <Row style={styles.heading}>
+        <Row isFlexible wraps>
+          <AppText variant="title" role="heading">
+            Your alerts
+          </AppText>
+          {alerts.length > 0 && <Caption>{`${alerts.length} of ${maxCount}`}</Caption>}
+        </Row>
+        {!isFull && <TextButton icon="add" label="New alert" onPress={createAlert} />}
+      </Row>
+      {isFull && <Caption>Delete an alert to add another.</Caption>}
       <PushPermissionNotice />
+      <DisabledChannelNotice alerts={alerts} />
       {alerts.map((alert) => (
         <AlertCard key={alert.id} alert={alert} />
       ))}
-      {alerts.length === 0 ? (
+      {alerts.length === 0 && (
         <Menu>
           <MenuButton
             icon="add-circle"
@@ -71,11 +93,9 @@ function AlertsSection({ alertList: { items: alerts, maxCount } }: { alertList: 
             onPress={createAlert}
           />
         </Menu>
-      ) : (
-        <Caption
-          isCentered
-        >{`${alerts.length} of ${maxCount} alerts${isFull ? '. Delete one to add another.' : ''}`}</Caption>
       )}
-    </Section>
+    </>
   );
 }
+
+const styles = StyleSheet.create({ heading: { marginTop: spacing.xs } });

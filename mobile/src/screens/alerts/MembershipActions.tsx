@@ -1,5 +1,4 @@
 import { StyleSheet } from 'react-native';
-import type { Membership } from '../../api/generated';
 import { AppText } from '../../components/base/AppText';
 import { Button } from '../../components/base/Button';
 import { Row } from '../../components/base/Layout';
@@ -7,6 +6,8 @@ import { TextButton } from '../../components/base/TextButton';
 import { useServices } from '../../context/ServicesContext';
 import {
   hasBenefits,
+  type MembershipState,
+  useActivateMembership,
   useBuyMembership,
   useCancelMembership,
   useMembershipPrice,
@@ -17,10 +18,11 @@ import { formatDate } from '../../lib/dates';
 import { joinFacts } from '../../lib/text';
 import { spacing } from '../../theme';
 
-export function MembershipActions({ membership }: { membership: Membership }): React.JSX.Element {
+export function MembershipActions({ membership }: { membership: MembershipState }): React.JSX.Element {
   const { billingGateway, snackbar } = useServices();
   const priceQuery = useMembershipPrice();
   const buyMembership = useBuyMembership();
+  const activateMembership = useActivateMembership();
   const restoreMembership = useRestoreMembership();
   const cancelMembership = useCancelMembership();
   const confirmAction = useConfirmedAction();
@@ -35,7 +37,9 @@ export function MembershipActions({ membership }: { membership: Membership }): R
         }),
     });
   const requestCancellation = async (expiryDate: string): Promise<void> => {
-    const message = `You keep instant alerts until ${expiryDate}. ${await billingGateway.cancelInfo()}`;
+    // An unreachable store must not prevent cancelling.
+    const cancelInfo = await billingGateway.cancelInfo().catch(() => '');
+    const message = `You keep instant alerts until ${expiryDate}. ${cancelInfo}`.trim();
     confirmAction(
       {
         title: 'Cancel your membership?',
@@ -48,6 +52,18 @@ export function MembershipActions({ membership }: { membership: Membership }): R
     );
   };
 
+  if (membership.hasPendingReceipt) {
+    return (
+      <Button
+        label="Activate membership"
+        offlineLabel="Connect to activate"
+        isBusy={activateMembership.isPending}
+        onPress={() => activateMembership.mutate()}
+      />
+    );
+  }
+
+  const isCancellable = status === 'active' && expiresAt !== null;
   return (
     <>
       {isOnSale ? (
@@ -56,35 +72,38 @@ export function MembershipActions({ membership }: { membership: Membership }): R
           label={joinFacts(hasBenefits(membership) ? 'Add 30 days' : 'Buy 30 days', priceQuery.data)}
           offlineLabel="Connect to buy"
           isBusy={priceQuery.isPending || buyMembership.isPending}
-          onPress={buyMembership.mutate}
+          onPress={() => buyMembership.mutate(undefined, { onSuccess: () => activateMembership.mutate() })}
         />
       ) : (
         <AppText variant="label" color="warning">
           Membership is not on sale yet.
         </AppText>
       )}
-      {status === 'active' && expiresAt && (
-        <Row style={styles.link}>
-          <TextButton
-            label="Cancel membership"
-            offlineMessage="Connect to cancel"
-            disabled={cancelMembership.isPending}
-            onPress={() => requestCancellation(formatDate(expiresAt))}
-          />
-        </Row>
-      )}
-      {isOnSale && !hasBenefits(membership) && (
-        <Row style={styles.link}>
-          <TextButton
-            label="Restore purchase"
-            offlineMessage="Connect to restore a purchase"
-            disabled={restoreMembership.isPending}
-            onPress={restorePurchase}
-          />
+      {(isOnSale || isCancellable) && (
+        <Row wraps style={styles.links}>
+          {isOnSale && (
+            <TextButton
+              label="Restore purchase"
+              offlineMessage="Connect to restore a purchase"
+              disabled={restoreMembership.isPending}
+              onPress={restorePurchase}
+            />
+          )}
+          {isCancellable && (
+            <TextButton
+              label="Cancel membership"
+              offlineMessage="Connect to cancel"
+              disabled={cancelMembership.isPending}
+              onPress={() => requestCancellation(formatDate(expiresAt))}
+            />
+          )}
         </Row>
       )}
     </>
   );
 }
 
-const styles = StyleSheet.create({ link: { justifyContent: 'center', paddingTop: spacing.xs } });
+const styles = StyleSheet.create({
+  // The row gap keeps the touch targets of wrapped links apart.
+  links: { justifyContent: 'space-evenly', rowGap: spacing.xl, paddingTop: spacing.xs },
+});

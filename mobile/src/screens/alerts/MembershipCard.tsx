@@ -1,11 +1,10 @@
-import type { Membership } from '../../api/generated';
 import { AppText } from '../../components/base/AppText';
 import { Card } from '../../components/base/Card';
 import { Icon } from '../../components/base/Icon';
 import { Row } from '../../components/base/Layout';
 import { Tag } from '../../components/base/Tag';
 import { TextButton } from '../../components/base/TextButton';
-import { useMembership } from '../../data/membership';
+import { type MembershipState, useMembership } from '../../data/membership';
 import { formatDate } from '../../lib/dates';
 import { createStylesHook, type Tone } from '../../theme';
 import { MembershipActions } from './MembershipActions';
@@ -51,7 +50,15 @@ interface MembershipDescription {
   detail: string;
 }
 
-function describeMembership({ status, expiresAt }: Membership): MembershipDescription {
+function describeMembership({ status, expiresAt, hasPendingReceipt }: MembershipState): MembershipDescription {
+  if (hasPendingReceipt) {
+    return {
+      tag: { label: 'Activating', tone: 'info' },
+      headline: 'Your payment went through.',
+      detail: 'Your 30 days are added as soon as we can confirm it. You will not be charged again.',
+    };
+  }
+
   const expiryDate = expiresAt && formatDate(expiresAt);
   switch (status) {
     case 'none':
