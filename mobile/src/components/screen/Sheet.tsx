@@ -5,7 +5,8 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { createContext, type PropsWithChildren, type ReactNode, useEffect, useRef } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { createContext, type PropsWithChildren, type ReactNode, useEffect, useLayoutEffect, useRef } from 'react';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAndroidBack } from '../../hooks/useAndroidBack';
@@ -33,7 +34,12 @@ interface SheetProps extends PropsWithChildren {
 }
 
 /** A bottom sheet that is open for as long as it is mounted. */
-export function Sheet({
+export function Sheet(props: SheetProps): React.JSX.Element | null {
+  // Sheets are drawn above the navigator, so one would cover the screen that a push or a link opens.
+  return useIsFocused() ? <PresentedSheet {...props} /> : null;
+}
+
+function PresentedSheet({
   title,
   onClose,
   accessory,
@@ -46,13 +52,28 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const confirmAction = useConfirmedAction();
   const sheetRef = useRef<BottomSheetModal>(null);
+  const isMountedRef = useRef(false);
 
   const requestClose = (): void => (hasUnsavedText ? confirmAction(DISCARD_CONFIRMATION, onClose) : onClose());
   useAndroidBack(requestClose);
   useEffect(() => {
+    const sheet = sheetRef.current;
+    isMountedRef.current = true;
     Keyboard.dismiss();
-    sheetRef.current?.present();
+    sheet?.present();
+    return () => {
+      isMountedRef.current = false;
+      // Unmounting alone leaves a sheet in its portal if it has not begun to open.
+      sheet?.dismiss();
+    };
   }, []);
+
+  // The library also reports the dismissal that follows unmounting, when `onClose` could close the next sheet.
+  const handleDismiss = (): void => {
+    if (isMountedRef.current) {
+      onClose();
+    }
+  };
 
   const bottomEdge = footer ? <ButtonBar>{footer}</ButtonBar> : <View style={{ height: insets.bottom }} />;
   return (
@@ -70,10 +91,11 @@ export function Sheet({
       backdropComponent={hasUnsavedText ? InertBackdrop : Backdrop}
       backgroundComponent={Background}
       handleComponent={Handle}
-      onDismiss={onClose}
+      onDismiss={handleDismiss}
     >
       <IsInSheetContext value>
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        {/* A layout effect unregisters the scroll view while its ref is still attached. */}
+        <BottomSheetScrollView focusHook={useLayoutEffect} keyboardShouldPersistTaps="handled">
           <Row style={styles.header}>
             <AppText variant="header" role="heading" isFlexible>
               {title}
