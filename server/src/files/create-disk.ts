@@ -7,6 +7,8 @@ import { ConfigurationError } from '../config/configuration-error.js';
 import type { Environment } from '../config/environment.js';
 
 const S3_TIMEOUT_MS = 10_000;
+/** A hung upload and its clean-up then fail within 40 s, well inside the app's transfer timeout. */
+const S3_MAX_ATTEMPT_COUNT = 2;
 
 export async function createDisk(environment: Environment): Promise<Disk> {
   const { S3_BUCKET: bucket, STORAGE_DIRECTORY: storageDirectory = '' } = environment;
@@ -21,6 +23,7 @@ function createS3Driver(bucket: string, environment: Environment): S3Driver {
     endpoint,
     forcePathStyle: endpoint !== undefined,
     credentials: accessKeyId && secretAccessKey ? { accessKeyId, secretAccessKey } : undefined,
+    maxAttempts: S3_MAX_ATTEMPT_COUNT,
     requestHandler: { connectionTimeout: S3_TIMEOUT_MS, socketTimeout: S3_TIMEOUT_MS },
     visibility: 'private',
     supportsACL: false,

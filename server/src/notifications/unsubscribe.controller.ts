@@ -1,8 +1,8 @@
-import { Controller, Get, HttpCode, HttpStatus, Param, Post, Res } from '@nestjs/common';
-import { ApiProduces } from '@nestjs/swagger';
+import { Controller, Get, HttpStatus, Param, Post, Res } from '@nestjs/common';
 import type { Response } from 'express';
 import { Public } from '../common/access.decorators.js';
 import { compileHtmlTemplate, renderMessagePage } from '../common/html-layout.js';
+import { RawResponse } from '../common/route.decorators.js';
 import { NotificationSettingsService } from './notification-settings.service.js';
 
 const SETTINGS_INSTRUCTION = 'open Profile, then Notifications, in the app';
@@ -13,12 +13,12 @@ const renderConfirmationPage = compileHtmlTemplate(`
 
 @Controller('unsubscribe/:token')
 @Public()
-@ApiProduces('text/html')
 export class UnsubscribeController {
   constructor(private readonly notificationSettingsService: NotificationSettingsService) {}
 
   /** Changes nothing, because mail scanners open the links in a message. */
   @Get()
+  @RawResponse('text/html')
   async getUnsubscribePage(
     @Param('token') token: string,
     @Res({ passthrough: true }) response: Response,
@@ -28,7 +28,7 @@ export class UnsubscribeController {
   }
 
   @Post()
-  @HttpCode(HttpStatus.OK)
+  @RawResponse('text/html')
   async disableAlertEmails(
     @Param('token') token: string,
     @Res({ passthrough: true }) response: Response,

@@ -34,13 +34,13 @@ describe.each(Object.entries(ROUTE_TABLE))('%s', (routeName, route) => {
 
   it(`gives its documented response only to ${route.callers.join(', ')}`, async () => {
     const sendRequest = await createRequestSender(operation, route);
-    const isJsonDocumented = 'application/json' in (operation.responses[operation.successStatus].content ?? {});
+    const [documentedType = ''] = Object.keys(operation.responses[operation.successStatus].content ?? {});
 
     for (const caller of ANYONE) {
       const response = await sendRequest(caller);
 
       expect(response.status, caller).toBe(getExpectedStatus(operation, route, caller));
-      expect(response.type === 'application/json', caller).toBe(isJsonDocumented || !response.ok);
+      expect(response.type, caller).toBe(response.ok ? documentedType : 'application/json');
     }
   });
 
