@@ -82,9 +82,11 @@ function findKnownPhrasesAt(words: string[], startIndex: number): string[][] {
     if (!KEY_PREFIXES.has(joinWords(phrase))) {
       break;
     }
-    phrases.push(phrase);
+    if (findKnownTerms(phrase)) {
+      phrases.push(phrase);
+    }
   }
-  return phrases.filter(findKnownTerms);
+  return phrases;
 }
 
 /** Returns the catalog key of words from `splitWords`, whose only separator is the dot of `.net`. */

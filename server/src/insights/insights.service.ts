@@ -8,6 +8,7 @@ import { applications, companies, jobs, type ProfileRow, skills } from '../datab
 import { compareSkills } from '../jobs/job-rows.js';
 import { IS_JOB_LISTED } from '../matching/job-filter.js';
 import { bindSeeker, buildMatchScore, STRONG_MATCH_SCORE } from '../matching/match-score.js';
+import { canReachScoreWithOneMoreSkill } from '../matching/score-bound.js';
 import { computeCompleteness } from '../profiles/completeness.js';
 import { getProfileRow } from '../profiles/profile-rows.js';
 import { ProfileViewsService } from '../profiles/profile-views.service.js';
@@ -37,6 +38,7 @@ export class InsightsService {
   private async recommendSkills(profile: ProfileRow): Promise<SkillRecommendation[]> {
     const seeker = bindSeeker(profile);
     const isOneSkillShort = and(
+      canReachScoreWithOneMoreSkill(seeker, STRONG_MATCH_SCORE),
       gte(buildMatchScore(seeker, 1), STRONG_MATCH_SCORE),
       lt(buildMatchScore(seeker), STRONG_MATCH_SCORE),
     );

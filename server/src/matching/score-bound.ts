@@ -1,4 +1,4 @@
-import { type SQL, sql } from 'drizzle-orm';
+import { or, type SQL, sql } from 'drizzle-orm';
 import { jobs, jobSkills } from '../database/tables/index.js';
 import {
   buildExperiencePoints,
@@ -6,11 +6,13 @@ import {
   countSharedSkills,
   MAX_EXPERIENCE_POINTS,
   MAX_LOCATION_POINTS,
+  MAX_SKILL_POINTS,
   type SeekerOperands,
 } from './match-score.js';
 
 const SAMPLE_INDEX_ROW_COUNT = 1_000;
 const SAMPLE_JOB_COUNT = 250;
+const MIN_BOUNDED_SKILL_COUNT = 4;
 
 /**
  * True for every open job that scores at least `minScore`, and for few others. Undefined when a job could reach
@@ -34,6 +36,15 @@ export function canReachScore(seeker: SeekerOperands, minScore: number): SQL | u
       and ${jobSkills.maxSkillPoints} >= ${minSkillPoints}
       and ${jobSkills.maxSkillPoints} + ${buildExperiencePoints(seeker, jobSkills)} >= ${minIndexedPoints}
       and ${buildIndexedPoints(seeker)} >= ${minIndexedPoints}))`;
+}
+
+/**
+ * Like `canReachScore`, for the score after learning one more skill. For a job with four or more skills, that adds at
+ * most a quarter of the skill points. Jobs with fewer skills are rare, and are all included.
+ */
+export function canReachScoreWithOneMoreSkill(seeker: SeekerOperands, minScore: number): SQL | undefined {
+  const scoreBound = canReachScore(seeker, minScore - Math.ceil(MAX_SKILL_POINTS / MIN_BOUNDED_SKILL_COUNT));
+  return scoreBound && or(scoreBound, sql`cardinality(${jobs.skillIds}) < ${MIN_BOUNDED_SKILL_COUNT}`);
 }
 
 /**

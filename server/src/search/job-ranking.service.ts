@@ -60,7 +60,15 @@ export class JobRankingService {
     const sampleRows = await this.selectByScore(seeker, and(condition, isInSample), pageQuery);
     // The row after the page counts too, because it decides whether there is a next page.
     const minScore = sampleRows[pageQuery.limit]?.rank ?? 0;
-    return this.scanByScore(seeker, and(condition, canReachScore(seeker, minScore)), pageQuery);
+    const scoreBound = canReachScore(seeker, minScore);
+    if (scoreBound) {
+      const page = await this.scanByScore(seeker, and(condition, scoreBound), pageQuery);
+      // The page is full, unless a job of the sample has changed or closed since the first query.
+      if (page.nextCursor) {
+        return page;
+      }
+    }
+    return this.scanByScore(seeker, condition, pageQuery);
   }
 
   /** Scores every job that satisfies `condition`. */

@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { subHours } from 'date-fns';
-import { and, eq, gte, type SQL, sql } from 'drizzle-orm';
+import { and, eq, gte, sql } from 'drizzle-orm';
 import { Clock } from '../common/clock.js';
 import type { Page } from '../common/pagination.js';
 import { Database } from '../database/database.js';

@@ -1,7 +1,8 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
+import { JobRankingService } from '../../src/search/job-ranking.service.js';
 import { createJob, createJobApplication, createNewSeeker, createSeeker, updateJob } from '../support/factories.js';
-import { clock } from '../support/test-server.js';
-import { createJobs, getPage, getTitles } from './search-helpers.js';
+import { application, clock } from '../support/test-server.js';
+import { createJobs, getPage, getTitles, listAllItems } from './search-helpers.js';
 
 describe('GET /feed', () => {
   it('holds the jobs that share a skill or lie in a preferred domain', async () => {
@@ -61,5 +62,17 @@ describe('GET /feed', () => {
     }
 
     expect(getTitles(await getPage(seeker, '/feed', { limit: 1 }))).toEqual(['Best match']);
+  });
+
+  it('does not end early when a job closes between its two queries', async () => {
+    const seeker = await createSeeker({ skills: ['Java'] });
+    const [closingJob] = await createJobs([{ skills: ['Java'] }, { skills: ['Java'] }, { skills: ['Java', 'AWS'] }]);
+    const rankingService = application.get(JobRankingService);
+    vi.spyOn(rankingService, 'scanByScore').mockImplementationOnce(async (...parameters) => {
+      await updateJob(closingJob, { status: 'closed' });
+      return rankingService.scanByScore(...parameters);
+    });
+
+    expect(await listAllItems(seeker, '/feed', { limit: 1 })).toHaveLength(2);
   });
 });

@@ -1,6 +1,7 @@
 import { orderBy } from 'es-toolkit';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
+import { findCatalogSkill } from '../../src/catalog/catalog.js';
 import { SkillsService } from '../../src/catalog/skills.service.js';
 import { pageQuerySchema } from '../../src/common/pagination.js';
 import { bindSeeker } from '../../src/matching/match-score.js';
@@ -8,7 +9,7 @@ import { getProfileRow } from '../../src/profiles/profile-rows.js';
 import { JobRankingService } from '../../src/search/job-ranking.service.js';
 import { createJob, createSeeker } from '../support/factories.js';
 import { application, clock, database } from '../support/test-server.js';
-import { createJobs, listAllItems } from './search-helpers.js';
+import { createJobs, getPage, listAllItems } from './search-helpers.js';
 
 const SEED = 20_270_110;
 const SKILLS = ['Java', 'JavaScript', 'AWS', 'SQL', 'React', 'Go', 'C', 'C++', 'Docker', 'Figma', 'Ledger Tool'];
@@ -136,6 +137,21 @@ describe('ranking, for random profiles, filters and page sizes', () => {
         expect(await rankingService.findBestMatches(operands, condition, pageQuery)).toEqual(expectedPage);
         cursor = expectedPage.nextCursor;
       } while (cursor);
+    });
+  });
+
+  it('recommends the skills that an independent scorer counts', async () => {
+    await assertRankingProperty(async ({ createdJobs, seeker, profile }) => {
+      const countStrongMatches = (skills) =>
+        createdJobs.filter((job) => computeScore({ ...profile, skills }, job) >= 75).length;
+      const jobCounts = SKILLS.filter(findCatalogSkill)
+        .map((skill) => countStrongMatches([...profile.skills, skill]) - countStrongMatches(profile.skills))
+        .filter((jobCount) => jobCount > 0)
+        .toSorted((left, right) => right - left);
+
+      const { skillRecommendations } = await getPage(seeker, '/insights');
+
+      expect(skillRecommendations.map(({ jobCount }) => jobCount)).toEqual(jobCounts.slice(0, 5));
     });
   });
 });
