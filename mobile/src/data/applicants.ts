@@ -7,9 +7,11 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import type { AxiosInstance } from 'axios';
+import { sumBy } from 'es-toolkit';
 import { isRefusal } from '../api/apiError';
 import { downloadBytes } from '../api/fileTransfers';
 import type {
+  Applicant,
   ApplicantDetail,
   ApplicantPage,
   ApplicationState,
@@ -18,13 +20,15 @@ import type {
   BulkStatusChangeResult,
   StatusChangeRequest,
 } from '../api/generated';
-import type { PagedQuery } from '../api/pages';
+import { mapItems, type PagedData, type PagedQuery } from '../api/pages';
 import { useServices } from '../context/ServicesContext';
 import { useApi } from '../context/SessionContext';
 import type { JobFilter } from '../lib/jobFilter';
 import { invalidateQueries, queryKeys } from './client/queryKeys';
 import { usePagedQuery } from './client/useApiQuery';
 import { downloadResume } from './resume';
+
+const PAGE_SIZE = 50;
 
 export interface ApplicantFilter extends Pick<JobFilter, 'skills' | 'cities' | 'minExpYears' | 'maxExpYears'> {
   status: ApplicationStatus | null;
@@ -44,24 +48,44 @@ export function useApplicants(jobId: string, filter: ApplicantFilter): PagedQuer
   return usePagedQuery({
     queryKey: [...queryKeys.applicants, jobId],
     path: `/jobs/${jobId}/applicants`,
-    params: filter,
+    params: { ...filter, limit: PAGE_SIZE },
     keepsPreviousResults: true,
     hasStableOrder: true,
     meta: { subject: 'the applicants' },
   });
 }
 
-/** Loading an applicant sets the status to "viewed", so only the applicant's own screen may use this hook. */
-export function useViewedApplicant(applicationId: string): UseQueryResult<ApplicantDetail> {
+/** A null `status` counts every applicant. */
+export function countApplicants({ statusCounts }: ApplicantPage, status: ApplicationStatus | null): number {
+  return sumBy(statusCounts, (entry) => (status === null || entry.status === status ? entry.count : 0));
+}
+
+/**
+ * Loading an applicant sets the status to "viewed", so only the applicant's own screen may use this hook.
+ * `listedApplicant` is shown until the request succeeds.
+ */
+export function useViewedApplicant(
+  applicationId: string,
+  listedApplicant: Applicant | undefined,
+): UseQueryResult<ApplicantDetail> {
   const api = useApi();
   const queryClient = useQueryClient();
   return useQuery({
     queryKey: [...queryKeys.applicant, applicationId],
-    async queryFn() {
-      const applicant = await viewApplicant(api, applicationId);
-      markListsStale(queryClient);
+    async queryFn({ signal }) {
+      const applicant = await viewApplicant(api, applicationId, signal);
+      updateListedApplicant(queryClient, applicant);
       return applicant;
     },
+    // The default mode would queue the request while offline, and send it after the recruiter has left this applicant.
+    networkMode: 'always',
+    refetchOnReconnect: true,
+    initialData: listedApplicant && {
+      ...listedApplicant,
+      history: [],
+      profile: listedApplicant.profile && { ...listedApplicant.profile, resumeUrl: null },
+    },
+    initialDataUpdatedAt: 0,
     meta: { subject: 'this applicant' },
   });
 }
@@ -75,9 +99,11 @@ export function useChangeApplicantStatus(
   return useMutation({
     mutationFn: async (change) =>
       (await api.patch<ApplicationState>(`/applications/${applicationId}/status`, change)).data,
-    onSuccess(state) {
+    async onSuccess(state) {
+      // A view request that is still running would answer with the previous status.
+      await queryClient.cancelQueries({ queryKey });
       queryClient.setQueryData<ApplicantDetail>(queryKey, (applicant) => applicant && { ...applicant, ...state });
-      markListsStale(queryClient);
+      updateListedApplicant(queryClient, state);
     },
     onError: (error) => isRefusal(error) && invalidateQueries(queryClient, queryKey),
     meta: { inlineErrors: 'fields' },
@@ -93,7 +119,15 @@ export function useChangeApplicantStatuses(): UseMutationResult<
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: async (change) => (await api.patch<BulkStatusChangeResult>('/applications/status', change)).data,
-    onSuccess: () => invalidateQueries(queryClient, queryKeys.applicants, queryKeys.applicant, queryKeys.companyJobs),
+    onSuccess(_result, { applicationIds, status }) {
+      queryClient.removeQueries({ queryKey: queryKeys.applicant, type: 'inactive' });
+      updateLists(queryClient, (applicant) =>
+        applicationIds.includes(applicant.id) && applicant.allowedStatuses.includes(status)
+          ? { ...applicant, status }
+          : applicant,
+      );
+      invalidateQueries(queryClient, queryKeys.applicants, queryKeys.companyJobs);
+    },
     meta: { inlineErrors: 'fields' },
   });
 }
@@ -120,13 +154,29 @@ export function useExportApplicants(jobId: string): UseMutationResult<void, Erro
   });
 }
 
-async function viewApplicant(api: AxiosInstance, applicationId: string): Promise<ApplicantDetail> {
-  return (await api.post<ApplicantDetail>(`/applications/${applicationId}/view`)).data;
-}
-
-/** The lists reload when their screens regain focus. Until then "next" and "previous" follow an unchanged order. */
-function markListsStale(queryClient: QueryClient): void {
+/** The lists reload when their screens regain focus. Those of other filters are dropped with their outdated counts. */
+export function markListsStale(queryClient: QueryClient): void {
+  queryClient.removeQueries({ queryKey: queryKeys.applicants, type: 'inactive' });
   for (const queryKey of [queryKeys.applicants, queryKeys.companyJobs]) {
     void queryClient.invalidateQueries({ queryKey, refetchType: 'none' });
   }
+}
+
+async function viewApplicant(
+  api: AxiosInstance,
+  applicationId: string,
+  signal?: AbortSignal,
+): Promise<ApplicantDetail> {
+  return (await api.post<ApplicantDetail>(`/applications/${applicationId}/view`, undefined, { signal })).data;
+}
+
+function updateListedApplicant(queryClient: QueryClient, state: ApplicationState): void {
+  updateLists(queryClient, (applicant) => (applicant.id === state.id ? { ...applicant, ...state } : applicant));
+}
+
+function updateLists(queryClient: QueryClient, updateApplicant: (applicant: Applicant) => Applicant): void {
+  queryClient.setQueriesData<PagedData<Applicant>>({ queryKey: queryKeys.applicants }, (data) =>
+    mapItems(data, updateApplicant),
+  );
+  markListsStale(queryClient);
 }

@@ -1,13 +1,15 @@
 import { useMutation, type UseMutationResult, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
-import type { CompanyJob, CompanyJobPage, JobPost, JobStatus, UpdateJobRequest } from '../api/generated';
-import type { PagedQuery } from '../api/pages';
+import type { CompanyJob, CompanyJobPage, JobDetail, JobPost, JobStatus, UpdateJobRequest } from '../api/generated';
+import { mapItems, type PagedData, type PagedQuery } from '../api/pages';
+import { useServices } from '../context/ServicesContext';
 import { useApi } from '../context/SessionContext';
+import { formatShareText } from '../lib/jobFormats';
 import { invalidateQueries, queryKeys } from './client/queryKeys';
 import { useApiQuery, usePagedQuery } from './client/useApiQuery';
 import { getCachedItems } from './jobCache';
 
-/** `shareUrl` is absent until the job's detail has loaded. */
-export type OwnedJob = Omit<JobPost, 'createdAt'> & { shareUrl?: string };
+/** The fields that a recruiter's job has both in the list and in its detail. */
+export type OwnedJob = Omit<JobPost, 'createdAt'>;
 
 export function useCompanyJobs(status: JobStatus): PagedQuery<CompanyJobPage> {
   return usePagedQuery({
@@ -36,13 +38,12 @@ export function useSaveJob(jobId: string | undefined): UseMutationResult<JobPost
     mutationFn: async (fields) =>
       (await (jobId ? api.patch<JobPost>(`/jobs/${jobId}`, fields) : api.post<JobPost>('/jobs', fields))).data,
     onSuccess(job) {
-      queryClient.setQueryData<OwnedJob>(
-        [...queryKeys.jobPost, job.id],
-        (cachedJob) => cachedJob && { ...cachedJob, ...job },
+      queryClient.setQueryData<OwnedJob>([...queryKeys.jobPost, job.id], job);
+      queryClient.setQueriesData<PagedData<CompanyJob>>({ queryKey: queryKeys.companyJobs }, (data) =>
+        mapItems(data, (listedJob) => (listedJob.id === job.id ? { ...listedJob, ...job } : listedJob)),
       );
-      invalidateQueries(queryClient, queryKeys.companyJobs, queryKeys.applicants);
+      invalidateQueries(queryClient, queryKeys.companyJobs, queryKeys.jobPost, queryKeys.applicants);
     },
-    meta: { inlineErrors: 'fields' },
   });
 }
 
@@ -51,6 +52,18 @@ export function useDeleteDraft(): UseMutationResult<unknown, Error, string> {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (jobId) => api.delete(`/jobs/${jobId}`),
-    onSuccess: () => invalidateQueries(queryClient, queryKeys.companyJobs),
+    // The mutation stays pending until the draft has left the list.
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: queryKeys.companyJobs }),
+  });
+}
+
+export function useShareJob(jobId: string): UseMutationResult<void, Error, void> {
+  const api = useApi();
+  const { sharing } = useServices();
+  return useMutation({
+    async mutationFn() {
+      const { data: job } = await api.get<JobDetail>(`/jobs/${jobId}`);
+      await sharing.shareText(formatShareText(job, job.shareUrl));
+    },
   });
 }

@@ -46,7 +46,7 @@ export type StackParamList = {
   /** `job` is edited; `template` is copied into a new job. */
   JobEditor: { job?: OwnedJob; template?: OwnedJob };
   JobPreview: { job: JobContent };
-  Applicants: { jobId: string; jobTitle: string };
+  Applicants: { jobId: string };
   Applicant: { applicationId: string; jobId: string; filter: ApplicantFilter };
 
   CompanyReview: { companyId: string };

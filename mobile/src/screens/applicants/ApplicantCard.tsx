@@ -1,25 +1,23 @@
 import { View } from 'react-native';
 import type { Applicant } from '../../api/generated';
-import { Caption } from '../../components/base/AppText';
 import { Avatar } from '../../components/base/Avatar';
 import { Card } from '../../components/base/Card';
 import { CardHeading } from '../../components/base/CardHeading';
 import { CompactFact, CompactFacts } from '../../components/base/Fact';
 import { IconButton } from '../../components/base/IconButton';
-import { Row } from '../../components/base/Layout';
 import { ScoreRing } from '../../components/base/Progress';
-import { Tag } from '../../components/base/Tag';
 import { cardFooterStyles } from '../../components/jobs/cardLayout';
 import { SkillTags } from '../../components/jobs/SkillTags';
-import { formatAge } from '../../lib/dates';
 import { formatExperience, formatHeadline, formatNoticePeriod } from '../../lib/profileFormats';
-import { APPLICANT_STATUS_TAGS, describeHiddenApplicant } from './applicantLabels';
+import { describeHiddenApplicant } from './applicantLabels';
+import { ApplicantStatusLine } from './ApplicantStatusLine';
 
 interface ApplicantCardProps {
   applicant: Applicant;
   isSelected: boolean;
   onPress: () => void;
-  onToggleSelection: () => void;
+  /** Undefined for an applicant who cannot be selected. */
+  onToggleSelection?: () => void;
 }
 
 export function ApplicantCard({
@@ -51,20 +49,19 @@ export function ApplicantCard({
             <SkillTags matchedSkills={profile.matchedSkills} otherSkills={profile.missingSkills} isSingleLine />
           </>
         )}
-        <Row wraps style={cardFooterStyles.footer}>
-          <Tag {...APPLICANT_STATUS_TAGS[applicant.status]} isPill />
-          <Caption>{`Applied ${formatAge(applicant.createdAt)}`}</Caption>
-        </Row>
+        <ApplicantStatusLine applicant={applicant} style={cardFooterStyles.footer} />
       </Card>
-      <IconButton
-        role="checkbox"
-        aria-checked={isSelected}
-        icon={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-        color={isSelected ? 'primary' : 'textSecondary'}
-        label={`Select ${title}`}
-        onPress={onToggleSelection}
-        style={cardFooterStyles.cornerButton}
-      />
+      {onToggleSelection && (
+        <IconButton
+          role="checkbox"
+          aria-checked={isSelected}
+          icon={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+          color={isSelected ? 'primary' : 'textSecondary'}
+          label={`Select ${title}`}
+          onPress={onToggleSelection}
+          style={cardFooterStyles.cornerButton}
+        />
+      )}
     </View>
   );
 }

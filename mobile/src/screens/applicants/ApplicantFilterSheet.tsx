@@ -9,7 +9,6 @@ import { Field } from '../../components/forms/Field';
 import { SkillsInput } from '../../components/forms/SkillsInput';
 import { Sheet } from '../../components/screen/Sheet';
 import { type ApplicantFilter, EMPTY_APPLICANT_FILTER } from '../../data/applicants';
-import { useOwnedJob } from '../../data/jobPosts';
 import { useFilterDraft } from '../../hooks/useFilterDraft';
 import { MAX_CITY_COUNT } from '../../lib/limits';
 import { EXPERIENCE_FILTER_OPTIONS } from '../../lib/options';
@@ -33,20 +32,20 @@ export function countProfileFilters({
 }
 
 interface ApplicantFilterSheetProps {
-  jobId: string;
+  jobSkills: string[];
   initialFilter: ApplicantFilter;
   onApply: (filter: ApplicantFilter) => void;
   onClose: () => void;
 }
 
 export function ApplicantFilterSheet({
-  jobId,
+  jobSkills,
   initialFilter,
   onApply,
   onClose,
 }: ApplicantFilterSheetProps): React.JSX.Element {
   const { draft, updateDraft, filter } = useFilterDraft(initialFilter);
-  const unselectedJobSkills = difference(useOwnedJob(jobId).data?.skills ?? [], draft.skills);
+  const unselectedJobSkills = difference(jobSkills, draft.skills);
 
   return (
     <Sheet
@@ -85,7 +84,7 @@ export function ApplicantFilterSheet({
       <Field label="Current city">
         <CityChips values={draft.cities} maxCount={MAX_CITY_COUNT} onChange={(cities) => updateDraft({ cities })} />
       </Field>
-      <Field label="Notice period" hint="With a limit, applicants who state no notice period are left out.">
+      <Field label="Notice period" hint="A limit keeps freshers, and leaves out others who state no notice period.">
         <ChipGroup>
           <RadioChips
             options={NOTICE_PERIOD_OPTIONS}

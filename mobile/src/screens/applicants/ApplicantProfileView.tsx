@@ -17,6 +17,7 @@ import { formatExpectedSalary, formatPreferredLocations } from '../../lib/profil
 import { joinFacts } from '../../lib/text';
 import { formatWebAddress } from '../../lib/urls';
 import { describeHiddenApplicant } from './applicantLabels';
+import { ApplicantStatusLine } from './ApplicantStatusLine';
 
 export function ApplicantProfileView({ applicant }: { applicant: ApplicantDetail }): React.JSX.Element {
   const openUrl = useOpenUrl();
@@ -44,6 +45,7 @@ export function ApplicantProfileView({ applicant }: { applicant: ApplicantDetail
   return (
     <>
       <PersonHeading profile={profile}>{scoreRing}</PersonHeading>
+      <ApplicantStatusLine applicant={applicant} />
       <Column gap="sm">
         <Fact icon="wallet-outline" text={expectedSalary && `Expects ${expectedSalary}`} />
         <Fact icon="location-outline" text={preferredLocations && `Prefers ${preferredLocations}`} />

@@ -1,62 +1,68 @@
-import { isEqual, xor } from 'es-toolkit';
+import { isEqual } from 'es-toolkit';
 import { useState } from 'react';
+import type { Applicant } from '../../api/generated';
+import { getItems } from '../../api/pages';
 import { Button } from '../../components/base/Button';
 import { IconButton } from '../../components/base/IconButton';
+import { Notice } from '../../components/base/Notice';
 import { BackHeader } from '../../components/screen/Header';
 import { Screen } from '../../components/screen/Screen';
 import { EmptyState } from '../../components/states/EmptyState';
 import { PagedList } from '../../components/states/PagedList';
 import { ListSkeleton } from '../../components/states/Skeleton';
-import { useServices } from '../../context/ServicesContext';
 import {
   type ApplicantFilter,
   EMPTY_APPLICANT_FILTER,
   useApplicants,
   useExportApplicants,
 } from '../../data/applicants';
-import { useAndroidBack } from '../../hooks/useAndroidBack';
-import { MAX_BULK_CHANGE_COUNT } from '../../lib/limits';
+import { useOwnedJob } from '../../data/jobPosts';
 import type { ScreenProps } from '../../navigation/routes';
+import { JobActionsSheet } from '../jobPosts/JobActionsSheet';
 import { ApplicantCard } from './ApplicantCard';
 import { ApplicantFilterSheet, countProfileFilters } from './ApplicantFilterSheet';
 import { BulkActionBar } from './BulkActionBar';
+import { NoApplicantsState } from './NoApplicantsState';
+import { SelectionHeader } from './SelectionHeader';
 import { StatusChips } from './StatusChips';
+import { isSelectable, useApplicantSelection } from './useApplicantSelection';
 
 export function ApplicantsScreen({ navigation, route }: ScreenProps<'Applicants'>): React.JSX.Element {
-  const { jobId, jobTitle } = route.params;
-  const { snackbar } = useServices();
+  const { jobId } = route.params;
   const [filter, setFilter] = useState(EMPTY_APPLICANT_FILTER);
-  const [selectedIds, setSelectedIds] = useState<string[]>([]);
-  const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
+  const [openSheet, setOpenSheet] = useState<'filter' | 'jobActions' | null>(null);
+  const { data: job } = useOwnedJob(jobId);
   const applicantsQuery = useApplicants(jobId, filter);
   const exportApplicants = useExportApplicants(jobId);
-  const isSelecting = selectedIds.length > 0;
+  const selection = useApplicantSelection(getItems(applicantsQuery.data));
+  const { selectedApplicants, toggleApplicant, clearSelection } = selection;
+  const isSelecting = selectedApplicants.length > 0;
+  const isJobClosed = job?.status === 'closed';
+  const title = job?.title ?? 'Applicants';
 
-  const clearSelection = (): void => setSelectedIds([]);
-  useAndroidBack(isSelecting ? clearSelection : undefined);
-
-  // A selection does not outlive its list, so that an action never reaches an applicant who is not shown.
+  const closeSheet = (): void => setOpenSheet(null);
   const applyFilter = (nextFilter: ApplicantFilter): void => {
     setFilter(nextFilter);
-    setIsFilterSheetOpen(false);
+    closeSheet();
     clearSelection();
   };
-  const toggleSelection = (applicationId: string): void => {
-    const nextIds = xor(selectedIds, [applicationId]);
-    if (nextIds.length > MAX_BULK_CHANGE_COUNT) {
-      snackbar.showMessage({ text: `You can select up to ${MAX_BULK_CHANGE_COUNT} applicants at a time.` });
-      return;
+  const handleCardPress = (applicant: Applicant): void => {
+    if (!isSelecting) {
+      navigation.navigate('Applicant', { applicationId: applicant.id, jobId, filter });
+    } else if (isSelectable(applicant)) {
+      toggleApplicant(applicant.id);
     }
-    setSelectedIds(nextIds);
   };
 
-  const header = (
-    <BackHeader title={jobTitle}>
+  const header = isSelecting ? (
+    <SelectionHeader title={title} selection={selection} hasNextPage={applicantsQuery.hasNextPage} />
+  ) : (
+    <BackHeader title={title}>
       <IconButton
         icon="options-outline"
         label="Filter applicants"
         badgeCount={countProfileFilters(filter)}
-        onPress={() => setIsFilterSheetOpen(true)}
+        onPress={() => setOpenSheet('filter')}
       />
       <IconButton
         icon="download-outline"
@@ -65,14 +71,16 @@ export function ApplicantsScreen({ navigation, route }: ScreenProps<'Applicants'
         isBusy={exportApplicants.isPending}
         onPress={() => exportApplicants.mutate(filter)}
       />
+      <IconButton
+        icon="ellipsis-vertical"
+        label="Manage this job"
+        disabled={!job}
+        onPress={() => setOpenSheet('jobActions')}
+      />
     </BackHeader>
   );
   const emptyState = isEqual(filter, EMPTY_APPLICANT_FILTER) ? (
-    <EmptyState
-      icon="people"
-      title="No applicants yet"
-      message="They will appear here, best match first. Sharing the job brings them sooner."
-    />
+    <NoApplicantsState jobId={jobId} isJobClosed={isJobClosed} />
   ) : (
     <EmptyState icon="search" title="No applicants match" message="Try another status or fewer filters.">
       <Button label="Show all applicants" onPress={() => applyFilter(EMPTY_APPLICANT_FILTER)} />
@@ -82,37 +90,39 @@ export function ApplicantsScreen({ navigation, route }: ScreenProps<'Applicants'
   return (
     <Screen header={header}>
       <StatusChips
-        statusCounts={applicantsQuery.data?.pages[0]?.statusCounts}
+        page={applicantsQuery.data?.pages[0]}
         value={filter.status}
         onChange={(status) => applyFilter({ ...filter, status })}
       />
       <PagedList
         key={JSON.stringify(filter)}
         query={applicantsQuery}
+        header={
+          isJobClosed && (
+            <Notice tone="neutral" icon="lock-closed-outline" text="This job is closed to new applications." />
+          )
+        }
         skeleton={<ListSkeleton hasDetails />}
         emptyState={emptyState}
         renderItem={(applicant) => (
           <ApplicantCard
             applicant={applicant}
-            isSelected={selectedIds.includes(applicant.id)}
-            onToggleSelection={() => toggleSelection(applicant.id)}
-            onPress={() =>
-              isSelecting
-                ? toggleSelection(applicant.id)
-                : navigation.navigate('Applicant', { applicationId: applicant.id, jobId, filter })
-            }
+            isSelected={selectedApplicants.includes(applicant)}
+            onToggleSelection={isSelectable(applicant) ? () => toggleApplicant(applicant.id) : undefined}
+            onPress={() => handleCardPress(applicant)}
           />
         )}
       />
-      {isSelecting && <BulkActionBar applicationIds={selectedIds} onClearSelection={clearSelection} />}
-      {isFilterSheetOpen && (
+      {isSelecting && <BulkActionBar applicants={selectedApplicants} onChanged={clearSelection} />}
+      {openSheet === 'filter' && (
         <ApplicantFilterSheet
-          jobId={jobId}
+          jobSkills={job?.skills ?? []}
           initialFilter={filter}
           onApply={applyFilter}
-          onClose={() => setIsFilterSheetOpen(false)}
+          onClose={closeSheet}
         />
       )}
+      {openSheet === 'jobActions' && job && <JobActionsSheet job={job} onClose={closeSheet} />}
     </Screen>
   );
 }

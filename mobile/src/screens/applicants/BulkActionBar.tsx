@@ -1,8 +1,7 @@
 import { useState } from 'react';
-import type { StatusChangeRequest } from '../../api/generated';
+import type { Applicant, StatusChangeRequest } from '../../api/generated';
+import { AppText } from '../../components/base/AppText';
 import { Button } from '../../components/base/Button';
-import { Row } from '../../components/base/Layout';
-import { TextButton } from '../../components/base/TextButton';
 import { ActionBar } from '../../components/screen/ActionBar';
 import { useServices } from '../../context/ServicesContext';
 import { useChangeApplicantStatuses } from '../../data/applicants';
@@ -11,14 +10,16 @@ import { APPLICANT_STATUS_TAGS, REJECT_ACTION, SHORTLIST_ACTION, type StatusActi
 import { StatusChangeSheet } from './StatusChangeSheet';
 
 interface BulkActionBarProps {
-  applicationIds: string[];
-  onClearSelection: () => void;
+  applicants: Applicant[];
+  onChanged: () => void;
 }
 
-export function BulkActionBar({ applicationIds, onClearSelection }: BulkActionBarProps): React.JSX.Element {
+export function BulkActionBar({ applicants, onChanged }: BulkActionBarProps): React.JSX.Element {
   const { snackbar } = useServices();
   const changeStatuses = useChangeApplicantStatuses();
   const [action, setAction] = useState<StatusAction | null>(null);
+  const applicationIds = applicants.map(({ id }) => id);
+  const canShortlist = applicants.some(({ allowedStatuses }) => allowedStatuses.includes('shortlisted'));
 
   const submitChange = (change: StatusChangeRequest): void =>
     changeStatuses.mutate(
@@ -26,26 +27,24 @@ export function BulkActionBar({ applicationIds, onClearSelection }: BulkActionBa
       {
         onSuccess({ changedCount, unchangedCount }) {
           const outcome = `${formatCount(changedCount, 'applicant')} ${APPLICANT_STATUS_TAGS[change.status].label.toLowerCase()}.`;
-          const remainder = unchangedCount > 0 ? ` ${unchangedCount} could not be, having already moved on.` : '';
+          const remainder =
+            unchangedCount > 0 ? ` ${unchangedCount} could not be changed: already answered or withdrawn.` : '';
           snackbar.showMessage({ text: outcome + remainder });
-          onClearSelection();
+          onChanged();
         },
       },
     );
 
   return (
     <ActionBar>
-      <Row isFlexible>
-        <TextButton
-          icon="close"
-          color="textPrimary"
-          label={`${applicationIds.length} selected`}
-          accessibilityHint="Clears the selection"
-          onPress={onClearSelection}
-        />
-      </Row>
+      <AppText variant="label" aria-live="polite" isFlexible>{`${applicants.length} selected`}</AppText>
       <Button variant="destructive" label="Reject" offlineLabel="Reject" onPress={() => setAction(REJECT_ACTION)} />
-      <Button label="Shortlist" offlineLabel="Connect first" onPress={() => setAction(SHORTLIST_ACTION)} />
+      <Button
+        label="Shortlist"
+        offlineLabel="Connect first"
+        isDisabled={!canShortlist}
+        onPress={() => setAction(SHORTLIST_ACTION)}
+      />
       {action && (
         <StatusChangeSheet
           action={action}

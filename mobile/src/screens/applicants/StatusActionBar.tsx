@@ -13,14 +13,24 @@ import { StatusChangeSheet } from './StatusChangeSheet';
 
 const OFFLINE_MESSAGE = 'Connect to answer';
 
-/** Offers exactly the statuses that the server allows: the next step as the main button, and later ones below it. */
-export function StatusActionBar({ applicant }: { applicant: ApplicantDetail }): React.JSX.Element | null {
+interface StatusActionBarProps {
+  applicant: ApplicantDetail;
+  /** Undefined for the last applicant. */
+  onOpenNext?: () => void;
+}
+
+/** Offers exactly the statuses that the server allows. Later steps go above the main buttons, so that those never move. */
+export function StatusActionBar({ applicant, onOpenNext }: StatusActionBarProps): React.JSX.Element | null {
   const { snackbar } = useServices();
   const changeStatus = useChangeApplicantStatus(applicant.id);
   const [chosenAction, setChosenAction] = useState<StatusAction | null>(null);
   const { allowedStatuses, profile } = applicant;
   if (!profile || allowedStatuses.length === 0) {
-    return null;
+    return onOpenNext ? (
+      <ActionBar>
+        <Button variant="secondary" label="Go to next" isFlexible onPress={onOpenNext} />
+      </ActionBar>
+    ) : null;
   }
 
   const [nextAction, ...laterActions] = FORWARD_ACTIONS.filter(({ status }) => allowedStatuses.includes(status));
@@ -34,6 +44,18 @@ export function StatusActionBar({ applicant }: { applicant: ApplicantDetail }): 
 
   return (
     <ActionBar>
+      {laterActions.length > 0 && (
+        <Row gap="xl" wraps style={styles.laterActions}>
+          {laterActions.map((action) => (
+            <TextButton
+              key={action.status}
+              label={action.label}
+              offlineMessage={OFFLINE_MESSAGE}
+              onPress={() => setChosenAction(action)}
+            />
+          ))}
+        </Row>
+      )}
       {allowedStatuses.includes('rejected') && (
         <Button
           variant="destructive"
@@ -51,19 +73,7 @@ export function StatusActionBar({ applicant }: { applicant: ApplicantDetail }): 
           onPress={() => setChosenAction(nextAction)}
         />
       )}
-      {laterActions.length > 0 && (
-        <Row gap="xl" wraps style={styles.laterActions}>
-          {laterActions.map((action) => (
-            <TextButton
-              key={action.status}
-              label={action.label}
-              offlineMessage={OFFLINE_MESSAGE}
-              onPress={() => setChosenAction(action)}
-            />
-          ))}
-        </Row>
-      )}
-      {chosenAction && (
+      {chosenAction && allowedStatuses.includes(chosenAction.status) && (
         <StatusChangeSheet
           action={chosenAction}
           recipient={profile.name}
@@ -76,4 +86,6 @@ export function StatusActionBar({ applicant }: { applicant: ApplicantDetail }): 
   );
 }
 
-const styles = StyleSheet.create({ laterActions: { width: '100%', justifyContent: 'center', paddingTop: spacing.xs } });
+const styles = StyleSheet.create({
+  laterActions: { width: '100%', justifyContent: 'center', paddingBottom: spacing.xs },
+});

@@ -1,11 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import type { CompanyJob } from '../../api/generated';
 import { Menu, MenuButton } from '../../components/base/Menu';
 import { Sheet } from '../../components/screen/Sheet';
 import { useServices } from '../../context/ServicesContext';
-import { useDeleteDraft, useOwnedJob, useSaveJob } from '../../data/jobPosts';
+import { type OwnedJob, useDeleteDraft, useSaveJob, useShareJob } from '../../data/jobPosts';
 import { useConfirmedAction } from '../../hooks/useConfirmedAction';
-import { formatShareText } from '../../lib/jobFormats';
 import type { Confirmation } from '../../services/services';
 
 const OFFLINE_MESSAGE = 'Connect to change this job';
@@ -24,10 +22,10 @@ const DELETE_CONFIRMATION: Confirmation = {
   isDestructive: true,
 };
 
-export function JobActionsSheet({ job, onClose }: { job: CompanyJob; onClose: () => void }): React.JSX.Element {
+export function JobActionsSheet({ job, onClose }: { job: OwnedJob; onClose: () => void }): React.JSX.Element {
   const navigation = useNavigation();
-  const { sharing, snackbar } = useServices();
-  const shareUrl = useOwnedJob(job.id).data?.shareUrl;
+  const { snackbar } = useServices();
+  const shareJob = useShareJob(job.id);
   const saveJob = useSaveJob(job.id);
   const deleteDraft = useDeleteDraft();
   const confirmAction = useConfirmedAction();
@@ -63,11 +61,13 @@ export function JobActionsSheet({ job, onClose }: { job: CompanyJob; onClose: ()
           title="Duplicate"
           onPress={closeAndRun(() => navigation.navigate('JobEditor', { template: job }))}
         />
-        {job.status === 'open' && shareUrl && (
+        {job.status === 'open' && (
           <MenuButton
             icon="share-social"
             title="Share"
-            onPress={() => sharing.shareText(formatShareText(job, shareUrl))}
+            offlineMessage="Connect to share"
+            isBusy={shareJob.isPending}
+            onPress={shareJob.mutate}
           />
         )}
         {job.status === 'open' && (

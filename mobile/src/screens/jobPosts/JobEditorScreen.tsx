@@ -1,9 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { noop } from 'es-toolkit';
 import { type FieldErrors, useForm } from 'react-hook-form';
-import { isRefusal } from '../../api/apiError';
 import type { JobStatus } from '../../api/generated';
 import { Button } from '../../components/base/Button';
 import { IconButton } from '../../components/base/IconButton';
+import { Fieldset } from '../../components/forms/Fieldset';
 import { ActionBar } from '../../components/screen/ActionBar';
 import { BackHeader } from '../../components/screen/Header';
 import { Screen } from '../../components/screen/Screen';
@@ -14,6 +15,7 @@ import { useSaveJob } from '../../data/jobPosts';
 import { useEditorExit } from '../../hooks/useEditorExit';
 import { useServerErrors } from '../../hooks/useServerErrors';
 import type { ScreenProps } from '../../navigation/routes';
+import { SuspensionNotice } from '../company/SuspensionNotice';
 import { JobFields } from './JobFields';
 import { jobFormSchema, toJobValues } from './jobForm';
 
@@ -28,28 +30,26 @@ export function JobEditorScreen({ navigation, route }: ScreenProps<'JobEditor'>)
     errors: useServerErrors(saveJob.error),
   });
   const pendingStatus = saveJob.isPending ? saveJob.variables.status : undefined;
+  const { isDirty, isSubmitting } = form.formState;
 
-  useEditorExit({
-    isDirty: form.formState.isDirty,
-    isSaved: saveJob.isSuccess,
-    onSaved: () => navigation.popTo('Tabs', { screen: 'Jobs', params: { status: saveJob.data?.status ?? 'open' } }),
-  });
+  const openJobList = (): void =>
+    navigation.popTo('Tabs', { screen: 'Jobs', params: { status: saveJob.data?.status ?? 'open' } });
+  useEditorExit({ isDirty, isSaved: saveJob.isSuccess, onSaved: job?.postedAt ? navigation.goBack : openJobList });
 
   // The form is longer than the screen, so its first error is also shown where it cannot be missed.
   const showFirstError = (errors: FieldErrors): void =>
     snackbar.showMessage({ text: String(Object.values(errors)[0]?.message) });
-  const createSubmitHandler = (status: JobStatus | undefined, confirmation: string): (() => void) =>
-    form.handleSubmit(
-      (fields) =>
-        saveJob.mutate(
-          { ...fields, status },
-          {
-            onSuccess: () => snackbar.showMessage({ text: confirmation }),
-            onError: (error) => isRefusal(error) && error.fieldErrors && snackbar.showMessage({ text: error.message }),
-          },
-        ),
+  const submitJob = (status: JobStatus | undefined, successMessage: string): void => {
+    // Validation is asynchronous, so a second tap can arrive before the mutation is pending.
+    if (isSubmitting) {
+      return;
+    }
+    const onSuccess = (): void => snackbar.showMessage({ text: successMessage });
+    void form.handleSubmit(
+      (fields) => saveJob.mutateAsync({ ...fields, status }, { onSuccess }).catch(noop),
       showFirstError,
-    );
+    )();
+  };
   const openPreview = form.handleSubmit(
     (fields) =>
       company &&
@@ -66,7 +66,10 @@ export function JobEditorScreen({ navigation, route }: ScreenProps<'JobEditor'>)
       }
     >
       <ScrollContent gap="lg">
-        <JobFields form={form} />
+        {company?.suspended && <SuspensionNotice />}
+        <Fieldset isSaving={saveJob.isPending}>
+          <JobFields form={form} />
+        </Fieldset>
       </ScrollContent>
       {job?.postedAt ? (
         <ActionBar>
@@ -75,7 +78,7 @@ export function JobEditorScreen({ navigation, route }: ScreenProps<'JobEditor'>)
             offlineLabel="Connect to save"
             isBusy={saveJob.isPending}
             isFlexible
-            onPress={createSubmitHandler(undefined, 'Changes saved.')}
+            onPress={() => submitJob(undefined, 'Changes saved.')}
           />
         </ActionBar>
       ) : (
@@ -86,7 +89,7 @@ export function JobEditorScreen({ navigation, route }: ScreenProps<'JobEditor'>)
             offlineLabel="Save draft"
             isBusy={pendingStatus === 'draft'}
             isDisabled={pendingStatus === 'open'}
-            onPress={createSubmitHandler('draft', 'Draft saved.')}
+            onPress={() => submitJob('draft', 'Draft saved.')}
           />
           <Button
             label="Publish"
@@ -94,7 +97,7 @@ export function JobEditorScreen({ navigation, route }: ScreenProps<'JobEditor'>)
             isBusy={pendingStatus === 'open'}
             isDisabled={pendingStatus === 'draft'}
             isFlexible
-            onPress={createSubmitHandler('open', 'Your job is live.')}
+            onPress={() => submitJob('open', 'Your job is live.')}
           />
         </ActionBar>
       )}

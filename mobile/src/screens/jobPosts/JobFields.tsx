@@ -7,29 +7,24 @@ import { ExperienceRangeField } from '../../components/forms/ExperienceRangeFiel
 import { Field } from '../../components/forms/Field';
 import { PickerField } from '../../components/forms/PickerField';
 import { SkillsInput } from '../../components/forms/SkillsInput';
-import { FormTextField } from '../../components/forms/TextField';
+import { FormTextField, TextField } from '../../components/forms/TextField';
 import { MAX_CITY_COUNT } from '../../lib/limits';
 import { DOMAIN_OPTIONS, EXPERIENCE_OPTIONS } from '../../lib/options';
 import type { JobForm } from './jobForm';
 
-export function JobFields({ form: { control, clearErrors } }: { form: JobForm }): React.JSX.Element {
+export function JobFields({ form: { control } }: { form: JobForm }): React.JSX.Element {
   const { field: domain, fieldState: domainState } = useController({ control, name: 'domain' });
   const { field: skills, fieldState: skillsState } = useController({ control, name: 'skills' });
-  const { field: skillText } = useController({ control, name: 'skillText' });
+  const { field: skillText } = useController({ control, name: 'skillText', rules: { deps: 'skills' } });
   const { field: cities, fieldState: citiesState } = useController({ control, name: 'cities' });
-  const { field: remote } = useController({ control, name: 'remote' });
+  const { field: remote } = useController({ control, name: 'remote', rules: { deps: 'cities' } });
   const { field: experience } = useController({ control, name: 'experience' });
-  const salaryProps = {
+  const { field: salaryMin, fieldState: salaryMinState } = useController({
     control,
-    placeholder: 'Optional',
-    inputMode: 'decimal',
-    accessory: <Caption>LPA</Caption>,
-  } as const;
-
-  const changeRemote = (isRemote: boolean): void => {
-    remote.onChange(isRemote);
-    clearErrors('cities');
-  };
+    name: 'salaryMinLpa',
+    rules: { deps: 'salaryMaxLpa' },
+  });
+  const salaryProps = { placeholder: 'Optional', inputMode: 'decimal', accessory: <Caption>LPA</Caption> } as const;
 
   return (
     <>
@@ -61,16 +56,22 @@ export function JobFields({ form: { control, clearErrors } }: { form: JobForm })
           values={cities.value}
           maxCount={MAX_CITY_COUNT}
           onChange={cities.onChange}
-          remote={{ value: remote.value, onChange: changeRemote }}
+          remote={{ value: remote.value, onChange: remote.onChange }}
         />
       </Field>
       <ExperienceRangeField options={EXPERIENCE_OPTIONS} value={experience.value} onChange={experience.onChange} />
       <Row gap="md" align="flex-start">
         <Column isFlexible>
-          <FormTextField {...salaryProps} name="salaryMinLpa" label="Minimum salary" />
+          <TextField
+            {...salaryProps}
+            label="Minimum salary"
+            value={salaryMin.value}
+            onChangeText={salaryMin.onChange}
+            error={salaryMinState.error?.message}
+          />
         </Column>
         <Column isFlexible>
-          <FormTextField {...salaryProps} name="salaryMaxLpa" label="Maximum salary" />
+          <FormTextField {...salaryProps} control={control} name="salaryMaxLpa" label="Maximum salary" />
         </Column>
       </Row>
       <FormTextField

@@ -47,12 +47,15 @@ export function JobPostsScreen(): React.JSX.Element {
   const jobsQuery = useCompanyJobs(selectedStatus);
   const isSuspended = useOwnedCompany().data?.suspended;
   const [managedJob, setManagedJob] = useState<CompanyJob | null>(null);
-  const statusCounts = jobsQuery.data?.pages[0]?.statusCounts;
+  // Every list carries all three counts. Those of the open jobs cover a segment that is loading or outdated.
+  const openJobsQuery = useCompanyJobs('open');
+  const latestQuery = jobsQuery.dataUpdatedAt > openJobsQuery.dataUpdatedAt ? jobsQuery : openJobsQuery;
+  const statusCounts = latestQuery.data?.pages[0]?.statusCounts;
 
   const openJob = (job: CompanyJob): void =>
     job.status === 'draft'
       ? navigation.navigate('JobEditor', { job })
-      : navigation.navigate('Applicants', { jobId: job.id, jobTitle: job.title });
+      : navigation.navigate('Applicants', { jobId: job.id });
 
   return (
     <Screen header={<TabHeader icon="briefcase" title="Your jobs" />}>
