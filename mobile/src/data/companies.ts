@@ -5,8 +5,8 @@ import {
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { HttpStatusCode } from 'axios';
-import { hasStatus } from '../api/apiError';
+import { type AxiosInstance, HttpStatusCode } from 'axios';
+import { ApiError, getErrorMessage, hasStatus, isRefusal } from '../api/apiError';
 import { uploadFile } from '../api/fileTransfers';
 import type { Company, OwnedCompany, SaveCompanyRequest } from '../api/generated';
 import { useApi } from '../context/SessionContext';
@@ -44,23 +44,33 @@ export function useOwnedCompany(): UseQueryResult<OwnedCompany | null> {
   });
 }
 
-export function useSaveCompany(): UseMutationResult<OwnedCompany, Error, CompanyChanges> {
+export function useSaveCompany(): UseMutationResult<void, Error, CompanyChanges> {
   const api = useApi();
   const queryClient = useQueryClient();
   return useMutation({
     async mutationFn({ logo, ...fields }) {
-      const { data: company } = await api.put<OwnedCompany>('/company', fields);
-      if (logo === undefined) {
-        return company;
+      let { data: company } = await api.put<OwnedCompany>('/company', fields);
+      try {
+        if (logo !== undefined) {
+          company = await saveLogo(api, logo);
+        }
+      } finally {
+        // The fields are saved even when the logo fails.
+        queryClient.setQueryData(queryKeys.ownedCompany, company);
+        invalidateQueries(queryClient, queryKeys.companyJobs, queryKeys.jobPost);
       }
-      return logo
-        ? uploadFile<OwnedCompany>(api, '/company/logo', logo)
-        : (await api.delete<OwnedCompany>('/company/logo')).data;
-    },
-    onSuccess(company) {
-      queryClient.setQueryData(queryKeys.ownedCompany, company);
-      invalidateQueries(queryClient, queryKeys.companyJobs, queryKeys.jobPost);
     },
     meta: { inlineErrors: 'fields' },
   });
+}
+
+async function saveLogo(api: AxiosInstance, logo: PickedFile | null): Promise<OwnedCompany> {
+  try {
+    return logo
+      ? await uploadFile<OwnedCompany>(api, '/company/logo', logo)
+      : (await api.delete<OwnedCompany>('/company/logo')).data;
+  } catch (error) {
+    const message = `Your details are saved, but not the logo. ${getErrorMessage(error)}`;
+    throw new ApiError(message, isRefusal(error) ? 'refused' : 'server');
+  }
 }

@@ -1,9 +1,10 @@
 import { Button } from '../../components/base/Button';
+import { Fieldset } from '../../components/forms/Fieldset';
 import { ActionBar } from '../../components/screen/ActionBar';
 import { BackHeader } from '../../components/screen/Header';
 import { Screen } from '../../components/screen/Screen';
 import { ScrollContent } from '../../components/screen/ScrollContent';
-import { useSaveCompany } from '../../data/companies';
+import { useOwnedCompany, useSaveCompany } from '../../data/companies';
 import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { useEditorExit } from '../../hooks/useEditorExit';
 import type { ScreenProps } from '../../navigation/routes';
@@ -19,24 +20,28 @@ const PREMIUM_LOSS_CONFIRMATION: Confirmation = {
 };
 
 export function CompanyEditorScreen({ route }: ScreenProps<'CompanyEditor'>): React.JSX.Element {
-  const { company } = route.params;
+  // An admin may have granted premium since the previous screen loaded.
+  const company = useOwnedCompany().data ?? route.params.company;
   const saveCompany = useSaveCompany();
   const confirmAction = useConfirmedAction();
   const form = useCompanyForm(company, saveCompany.error);
-  const { isDirty, dirtyFields } = form.formState;
-  const losesPremium = company.premium && (dirtyFields.name || dirtyFields.website);
-  useEditorExit({ isDirty, isSaved: saveCompany.isSuccess });
+  useEditorExit({ isDirty: form.formState.isDirty, isSaved: saveCompany.isSuccess });
 
-  const submitCompany = form.handleSubmit((fields) =>
-    losesPremium
-      ? confirmAction(PREMIUM_LOSS_CONFIRMATION, () => saveCompany.mutate(fields))
-      : saveCompany.mutate(fields),
-  );
+  const submitCompany = form.handleSubmit((fields) => {
+    const isIdentityChanged = fields.name !== company.name || fields.website !== (company.website ?? '');
+    if (company.premium && isIdentityChanged) {
+      confirmAction(PREMIUM_LOSS_CONFIRMATION, () => saveCompany.mutate(fields));
+    } else {
+      saveCompany.mutate(fields);
+    }
+  });
 
   return (
     <Screen header={<BackHeader title="Edit company" />}>
       <ScrollContent gap="lg">
-        <CompanyFields form={form} savedLogoUrl={company.logoUrl} />
+        <Fieldset isSaving={saveCompany.isPending}>
+          <CompanyFields form={form} savedLogoUrl={company.logoUrl} />
+        </Fieldset>
       </ScrollContent>
       <ActionBar>
         <Button

@@ -7,9 +7,11 @@ import { FormTextField } from '../../components/forms/TextField';
 import { formatCompanySize } from '../../lib/labels';
 import type { CompanyForm } from './useCompanyForm';
 
+// The generated key of "5001+" is an integer, so `Object.values` lists that size first.
+const SIZES = Object.values(CompanySize).sort((left, right) => parseInt(left, 10) - parseInt(right, 10));
 const SIZE_OPTIONS = [
   { label: 'Choose a size', value: null },
-  ...Object.values(CompanySize).map((size) => ({ label: formatCompanySize(size), value: size })),
+  ...SIZES.map((size) => ({ label: formatCompanySize(size), value: size })),
 ];
 
 interface CompanyFieldsProps {

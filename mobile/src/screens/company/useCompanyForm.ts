@@ -7,7 +7,7 @@ import type { PickedFile } from '../../services/filePicker';
 
 const companyFormSchema = z.object({
   name: z.string().trim().min(1, 'Enter the company name.'),
-  website: z.string(),
+  website: z.string().trim(),
   size: z.enum(CompanySize).nullable().pipe(z.enum(CompanySize, 'Choose the company size.')),
   logo: z.custom<PickedFile | null>().optional(),
 });
