@@ -6,7 +6,9 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import type {
+  AdminCompany,
   AdminCompanyPage,
+  AdminJob,
   AdminJobPage,
   CompanyReview,
   JobReview,
@@ -17,6 +19,7 @@ import type { PagedQuery } from '../api/pages';
 import { useApi } from '../context/SessionContext';
 import { invalidateQueries, queryKeys } from './client/queryKeys';
 import { useApiQuery, usePagedQuery } from './client/useApiQuery';
+import { getCachedItems } from './jobCache';
 
 export function useAdminCompanies(query: string): PagedQuery<AdminCompanyPage> {
   return usePagedQuery({
@@ -39,17 +42,22 @@ export function useAdminJobs(params: { query?: string; companyId?: string }): Pa
 }
 
 export function useCompanyReview(companyId: string): UseQueryResult<CompanyReview> {
-  return useApiQuery({
+  const queryClient = useQueryClient();
+  return useApiQuery<CompanyReview>({
     queryKey: [...queryKeys.adminCompany, companyId],
     path: `/admin/companies/${companyId}`,
+    findCachedData: () =>
+      findPartialReview(getCachedItems<AdminCompany>(queryClient, queryKeys.adminCompanies), companyId),
     meta: { subject: 'this company' },
   });
 }
 
 export function useJobReview(jobId: string): UseQueryResult<JobReview> {
-  return useApiQuery({
+  const queryClient = useQueryClient();
+  return useApiQuery<JobReview>({
     queryKey: [...queryKeys.adminJob, jobId],
     path: `/admin/jobs/${jobId}`,
+    findCachedData: () => findPartialReview(getCachedItems<AdminJob>(queryClient, queryKeys.adminJobs), jobId),
     meta: { subject: 'this post' },
   });
 }
@@ -59,8 +67,10 @@ export function useModerateCompany(companyId: string): UseMutationResult<Company
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: async (changes) => (await api.patch<CompanyReview>(`/admin/companies/${companyId}`, changes)).data,
-    onSuccess(review) {
-      queryClient.setQueryData([...queryKeys.adminCompany, companyId], review);
+    async onSuccess(review) {
+      const queryKey = [...queryKeys.adminCompany, companyId];
+      await queryClient.cancelQueries({ queryKey });
+      queryClient.setQueryData(queryKey, review);
       invalidateQueries(queryClient, queryKeys.adminCompanies, queryKeys.adminJobs, queryKeys.adminJob);
     },
   });
@@ -85,7 +95,18 @@ export function useDismissReports(jobId: string): UseMutationResult<JobReview, E
   });
 }
 
-function cacheJobReview(queryClient: QueryClient, review: JobReview): void {
-  queryClient.setQueryData([...queryKeys.adminJob, review.id], review);
+/** A list item has every field of its review except the history. */
+function findPartialReview<Item extends { id: string }>(
+  items: Item[],
+  id: string,
+): (Item & Pick<JobReview, 'reports' | 'actions'>) | undefined {
+  const item = items.find((candidate) => candidate.id === id);
+  return item && { ...item, reports: [], actions: [] };
+}
+
+async function cacheJobReview(queryClient: QueryClient, review: JobReview): Promise<void> {
+  const queryKey = [...queryKeys.adminJob, review.id];
+  await queryClient.cancelQueries({ queryKey });
+  queryClient.setQueryData(queryKey, review);
   invalidateQueries(queryClient, queryKeys.adminJobs, queryKeys.adminCompanies, queryKeys.adminCompany);
 }

@@ -15,7 +15,8 @@ import { PagedList } from '../../components/states/PagedList';
 import { useAdminCompanies } from '../../data/moderation';
 import { formatDate } from '../../lib/dates';
 import { formatCount } from '../../lib/text';
-import { AdminSearchBar, ReportCountTag } from './AdminListParts';
+import { AdminSearchBar } from './AdminSearchBar';
+import { ReportCountTag } from './ReportCountTag';
 
 export function CompaniesScreen(): React.JSX.Element {
   const navigation = useNavigation();

@@ -14,8 +14,8 @@ import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import type { ScreenProps } from '../../navigation/routes';
 import type { Confirmation } from '../../services/services';
-import { PostCard } from './AdminListParts';
 import { ModerationHistory } from './ModerationHistory';
+import { PostCard } from './PostCard';
 
 const OFFLINE_MESSAGE = 'Connect to change this company';
 
@@ -26,17 +26,28 @@ const SUSPEND_CONFIRMATION: Confirmation = {
   isDestructive: true,
 };
 
+const REVOKE_CONFIRMATION: Confirmation = {
+  title: 'Revoke premium?',
+  message: 'The company and all its jobs will lose the badge.',
+  confirmLabel: 'Revoke',
+  isDestructive: true,
+};
+
 export function CompanyReviewScreen({ navigation, route }: ScreenProps<'CompanyReview'>): React.JSX.Element {
   const { companyId } = route.params;
   const reviewQuery = useCompanyReview(companyId);
   const jobsQuery = useAdminJobs({ companyId });
   const company = reviewQuery.data;
+  const refetchScreen: typeof jobsQuery.refetch = (options) => {
+    void reviewQuery.refetch(options);
+    return jobsQuery.refetch(options);
+  };
 
   return (
     <Screen header={<BackHeader title="Review company" />}>
       {company ? (
         <PagedList
-          query={jobsQuery}
+          query={{ ...jobsQuery, refetch: refetchScreen }}
           renderItem={(job) => <PostCard job={job} />}
           emptyState={
             <EmptyState icon="briefcase" title="No posts yet" message="This company has not published a job." />
@@ -76,6 +87,17 @@ function CompanyDecisions({ company }: { company: CompanyReview }): React.JSX.El
   const pendingChanges = isPending ? variables : {};
   const suspensionProps = { offlineMessage: OFFLINE_MESSAGE, isBusy: pendingChanges.suspended !== undefined };
 
+  const changePremium = (premium: boolean): void => {
+    if (isPending) {
+      return;
+    }
+    if (premium) {
+      moderateCompany({ premium });
+    } else {
+      confirmAction(REVOKE_CONFIRMATION, () => moderateCompany({ premium }));
+    }
+  };
+
   return (
     <Menu>
       {ownerEmail ? (
@@ -88,7 +110,7 @@ function CompanyDecisions({ company }: { company: CompanyReview }): React.JSX.El
           label="Premium employer"
           value={pendingChanges.premium ?? company.premium}
           offlineMessage={OFFLINE_MESSAGE}
-          onChange={(premium) => moderateCompany({ premium })}
+          onChange={changePremium}
         />
       </MenuRow>
       {company.suspended ? (

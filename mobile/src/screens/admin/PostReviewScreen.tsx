@@ -22,6 +22,12 @@ const DISMISS_CONFIRMATION: Confirmation = {
   confirmLabel: 'Dismiss',
 };
 
+const RESTORE_CONFIRMATION: Confirmation = {
+  title: 'Restore this post?',
+  message: 'It goes back to how it was before the removal, and its recruiter can edit it again.',
+  confirmLabel: 'Restore',
+};
+
 export function PostReviewScreen({ navigation, route }: ScreenProps<'PostReview'>): React.JSX.Element {
   const reviewQuery = useJobReview(route.params.jobId);
   const header = (
@@ -52,6 +58,7 @@ function PostDecisionBar({ job }: { job: JobReview }): React.JSX.Element {
   const dismissReports = useDismissReports(job.id);
   const confirmAction = useConfirmedAction();
   const [isRemovalSheetOpen, setIsRemovalSheetOpen] = useState(false);
+  const areReportsLoaded = job.reports.length > 0;
   const closeRemovalSheet = (): void => setIsRemovalSheetOpen(false);
 
   return (
@@ -62,6 +69,7 @@ function PostDecisionBar({ job }: { job: JobReview }): React.JSX.Element {
           label="Dismiss reports"
           offlineLabel="Dismiss reports"
           isBusy={dismissReports.isPending}
+          isDisabled={!areReportsLoaded}
           isFlexible
           onPress={() => confirmAction(DISMISS_CONFIRMATION, dismissReports.mutate)}
         />
@@ -72,7 +80,7 @@ function PostDecisionBar({ job }: { job: JobReview }): React.JSX.Element {
           offlineLabel="Connect to restore"
           isBusy={moderateJob.isPending}
           isFlexible
-          onPress={() => moderateJob.mutate({ removed: false })}
+          onPress={() => confirmAction(RESTORE_CONFIRMATION, () => moderateJob.mutate({ removed: false }))}
         />
       ) : (
         <Button

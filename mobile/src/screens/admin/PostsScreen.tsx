@@ -4,7 +4,8 @@ import { Screen } from '../../components/screen/Screen';
 import { EmptyState } from '../../components/states/EmptyState';
 import { PagedList } from '../../components/states/PagedList';
 import { useAdminJobs } from '../../data/moderation';
-import { AdminSearchBar, PostCard } from './AdminListParts';
+import { AdminSearchBar } from './AdminSearchBar';
+import { PostCard } from './PostCard';
 
 export function PostsScreen(): React.JSX.Element {
   const [searchText, setSearchText] = useState('');
