@@ -8,6 +8,15 @@ export function patchBrowser(): void {
     openSettings: async () => overlaySnackbar.showMessage({ text: "On a phone, this opens Mauka's settings." }),
   });
 
+  // `findNodeHandle` throws in a browser, so a sheet identifies its text inputs by `getScrollableNode`.
+  for (const { prototype } of [HTMLInputElement, HTMLTextAreaElement]) {
+    Object.assign(prototype, {
+      getScrollableNode() {
+        return this;
+      },
+    });
+  }
+
   // Text fields draw their own focus border.
   document.head.insertAdjacentHTML('beforeend', '<style>input, textarea { outline: none; }</style>');
 }

@@ -29,6 +29,10 @@ export function MembershipActions({ membership }: { membership: MembershipState 
   const isOnSale = priceQuery.data !== null;
   const { status, expiresAt } = membership;
 
+  const activatePurchase = (): void =>
+    activateMembership.mutate(undefined, {
+      onSuccess: (activated) => hasBenefits(activated) && snackbar.showMessage({ text: 'Your membership is active.' }),
+    });
   const restorePurchase = (): void =>
     restoreMembership.mutate(undefined, {
       onSuccess: (restored) =>
@@ -58,7 +62,7 @@ export function MembershipActions({ membership }: { membership: MembershipState 
         label="Activate membership"
         offlineLabel="Connect to activate"
         isBusy={activateMembership.isPending}
-        onPress={() => activateMembership.mutate()}
+        onPress={activatePurchase}
       />
     );
   }
@@ -72,7 +76,7 @@ export function MembershipActions({ membership }: { membership: MembershipState 
           label={joinFacts(hasBenefits(membership) ? 'Add 30 days' : 'Buy 30 days', priceQuery.data)}
           offlineLabel="Connect to buy"
           isBusy={priceQuery.isPending || buyMembership.isPending}
-          onPress={() => buyMembership.mutate(undefined, { onSuccess: () => activateMembership.mutate() })}
+          onPress={() => buyMembership.mutate(undefined, { onSuccess: activatePurchase })}
         />
       ) : (
         <AppText variant="label" color="warning">
@@ -80,7 +84,7 @@ export function MembershipActions({ membership }: { membership: MembershipState 
         </AppText>
       )}
       {(isOnSale || isCancellable) && (
-        <Row wraps style={styles.links}>
+        <Row wraps gap="xl" style={styles.links}>
           {isOnSale && (
             <TextButton
               label="Restore purchase"
@@ -104,6 +108,5 @@ export function MembershipActions({ membership }: { membership: MembershipState 
 }
 
 const styles = StyleSheet.create({
-  // The row gap keeps the touch targets of wrapped links apart.
-  links: { justifyContent: 'space-evenly', rowGap: spacing.xl, paddingTop: spacing.xs },
+  links: { justifyContent: 'space-evenly', paddingTop: spacing.xs },
 });

@@ -130,6 +130,14 @@ describe('after a payment that the server failed to record', () => {
     expect(services.billingGateway.purchase).toHaveBeenCalledTimes(1);
   });
 
+  it('replaces the failure message once the membership is active', async () => {
+    acceptReceipts();
+
+    await pressControl('Activate membership');
+
+    await waitFor(() => expect(getLastSnackbar()).toEqual({ text: 'Your membership is active.' }));
+  });
+
   it('activates by itself within 30 seconds', async () => {
     acceptReceipts();
 

@@ -65,7 +65,7 @@ function describeMembership({ status, expiresAt, hasPendingReceipt }: Membership
       return {
         tag: { label: 'Not a member' },
         headline: 'Hear about a job in minutes, not the next morning.',
-        detail: 'Members get each matching job as it is posted. Free alerts arrive once a day at 9:00 am.',
+        detail: 'Members get each matching job as it is posted. Free alerts arrive once a day at 9:00\u00A0am.',
       };
     case 'active':
       return {
@@ -77,13 +77,13 @@ function describeMembership({ status, expiresAt, hasPendingReceipt }: Membership
       return {
         tag: { label: 'Cancelled' },
         headline: `Instant alerts until ${expiryDate}.`,
-        detail: 'After that, your alerts arrive once a day at 9:00 am.',
+        detail: 'After that, your alerts arrive once a day at 9:00\u00A0am.',
       };
     case 'expired':
       return {
         tag: { label: 'Expired' },
         headline: `Your membership ended on ${expiryDate}.`,
-        detail: 'Your alerts now arrive once a day at 9:00 am. Join again to hear first.',
+        detail: 'Your alerts now arrive once a day at 9:00\u00A0am. Join again to hear first.',
       };
   }
 }

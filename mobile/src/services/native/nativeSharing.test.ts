@@ -1,7 +1,7 @@
+import { Buffer } from 'node:buffer';
 import { File } from 'expo-file-system';
 import { startActivityAsync } from 'expo-intent-launcher';
 import { shareAsync } from 'expo-sharing';
-import { Buffer } from 'node:buffer';
 import { Platform } from 'react-native';
 import { nativeSharing } from './nativeSharing';
 
