@@ -1,4 +1,5 @@
 import type { AxiosInstance } from 'axios';
+import { noop } from 'es-toolkit';
 import { createContext, type PropsWithChildren, useEffect, useMemo, useState } from 'react';
 import { z } from 'zod';
 import { createApiClient } from '../api/apiClient';
@@ -13,7 +14,7 @@ interface SessionContextValue {
   /** Sends the session's token, and ends the session on a 401. */
   api: AxiosInstance;
   saveSession: (session: SignInResult) => Promise<void>;
-  endSession: () => Promise<void>;
+  endSession: () => void;
 }
 
 const SessionContext = createContext<SessionContextValue | null>(null);
@@ -38,22 +39,26 @@ export function SessionProvider({ children }: PropsWithChildren): React.JSX.Elem
       .finally(() => setIsRestored(true));
   }, [tokenStorage]);
 
+  // A token that cannot be deleted is harmless, because it is never restored without the stored user.
+  useEffect(() => {
+    if (isRestored && !session) {
+      tokenStorage.deleteToken().catch(noop);
+    }
+  }, [isRestored, session, tokenStorage]);
+
   const value = useMemo((): SessionContextValue => {
     // A late 401 for an earlier session must not end the current one.
-    const clearSession = (): void => setSession((current) => (current?.token === session?.token ? null : current));
+    const endSession = (): void => setSession((current) => (current?.token === session?.token ? null : current));
 
     return {
       session,
-      api: createApiClient(apiUrl, session ? { token: session.token, onUnauthorized: clearSession } : undefined),
+      api: createApiClient(apiUrl, session ? { token: session.token, onUnauthorized: endSession } : undefined),
       async saveSession(nextSession) {
         await tokenStorage.setToken(nextSession.token);
         await writeAccountValue('user', nextSession.user);
         setSession(nextSession);
       },
-      async endSession() {
-        await tokenStorage.deleteToken();
-        clearSession();
-      },
+      endSession,
     };
   }, [apiUrl, session, tokenStorage]);
 
@@ -62,13 +67,8 @@ export function SessionProvider({ children }: PropsWithChildren): React.JSX.Elem
 
 async function restoreSession(tokenStorage: TokenStorage): Promise<SignInResult | null> {
   const [token, user] = await Promise.all([tokenStorage.getToken(), readAccountValue('user', storedUserSchema)]);
-  if (token && user) {
-    return { token, user };
-  }
-
   // The iOS keychain outlives a reinstall but the stored user does not, so a first launch discards the token.
-  await tokenStorage.deleteToken();
-  return null;
+  return token && user ? { token, user } : null;
 }
 
 export function useSession(): SessionContextValue {

@@ -1,4 +1,6 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { HttpStatusCode } from 'axios';
+import { getErrorMessage, hasStatus } from '../api/apiError';
 import { downloadBytes } from '../api/fileTransfers';
 import type { ChooseRoleRequest, SendCodeRequest, SignInResult, User, VerifyCodeRequest } from '../api/generated';
 import { useServices } from '../context/ServicesContext';
@@ -19,8 +21,20 @@ export function useVerifyCode(): UseMutationResult<void, Error, VerifyCodeReques
 
 export function useChooseRole(): UseMutationResult<User, Error, ChooseRoleRequest> {
   const { api, session, saveSession } = useSession();
+  const { snackbar } = useServices();
   return useMutation({
-    mutationFn: async (request) => (await api.put<User>('/account/role', request)).data,
+    async mutationFn(request) {
+      try {
+        return (await api.put<User>('/account/role', request)).data;
+      } catch (error) {
+        if (!hasStatus(error, HttpStatusCode.Conflict)) {
+          throw error;
+        }
+        // The role was fixed on another phone, or by a request whose response was lost.
+        snackbar.showMessage({ text: getErrorMessage(error) });
+        return (await api.get<User>('/account')).data;
+      }
+    },
     onSuccess: (user) => session && saveSession({ ...session, user }),
   });
 }
@@ -35,8 +49,8 @@ export function useDeleteAccount(): UseMutationResult<unknown, Error, void> {
   const { snackbar } = useServices();
   return useMutation({
     mutationFn: () => api.delete('/account'),
-    async onSuccess() {
-      await endSession();
+    onSuccess() {
+      endSession();
       snackbar.showMessage({ text: 'Your account has been deleted.' });
     },
   });

@@ -44,7 +44,7 @@ export function AccountActions(): React.JSX.Element | null {
         <MenuButton
           icon="download"
           title="Export my data"
-          subtitle="One file with everything we hold about you"
+          subtitle="All we hold about you, in one file"
           offlineMessage="Connect to export your data"
           isBusy={exportAccount.isPending}
           onPress={exportAccount.mutate}

@@ -28,14 +28,21 @@ export function CodeScreen({ route }: ScreenProps<'Code'>): React.JSX.Element {
   const [resendCount, setResendCount] = useState(0);
 
   const submitCode = (enteredCode: string): void => {
-    if (!verifyCode.isPending) {
-      sendCode.reset();
-      verifyCode.mutate({ email, code: enteredCode });
+    if (verifyCode.isPending) {
+      return;
     }
+
+    sendCode.reset();
+    // A refused code is cleared: it would leave no room for the next one, and resubmitting it counts toward the lock.
+    verifyCode.mutate({ email, code: enteredCode }, { onError: (error) => isRefusal(error) && setCode('') });
   };
 
   // The field has no `maxLength`, which would cut a pasted "123 456" before its space is removed.
   const changeCode = (text: string): void => {
+    if (verifyCode.isPending) {
+      return;
+    }
+
     const digits = text.replace(/\D/g, '').slice(0, CODE_LENGTH);
     setCode(digits);
     if (digits.length === CODE_LENGTH && digits !== code) {

@@ -24,6 +24,13 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): React.JSX
     }
   };
 
+  const changeEmail = (text: string): void => {
+    setEmail(text);
+    if (isRefusal(sendCode.error)) {
+      sendCode.reset();
+    }
+  };
+
   return (
     <Screen>
       <ScrollContent>
@@ -60,7 +67,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): React.JSX
             hint="We'll e-mail you a 6-digit code."
             error={isRefusal(sendCode.error) ? sendCode.error.message : undefined}
             value={email}
-            onChangeText={setEmail}
+            onChangeText={changeEmail}
             onSubmitEditing={submitEmail}
             inputMode="email"
             autoComplete="email"
