@@ -21,16 +21,17 @@ export function useProfile(): UseQueryResult<Profile> {
   });
 }
 
+/** `getChanges` runs for each attempt, so that a retry includes the edits made since the failure. */
 export function useUpdateProfile(): UseMutationResult<
   Profile,
   Error,
-  { changes: UpdateProfileRequest; completesOnboarding?: boolean }
+  { getChanges: () => UpdateProfileRequest; completesOnboarding?: boolean }
 > {
   const api = useApi();
   const queryClient = useQueryClient();
   return useMutation({
-    async mutationFn({ changes, completesOnboarding }) {
-      const { data: profile } = await api.put<Profile>('/profile', changes);
+    async mutationFn({ getChanges, completesOnboarding }) {
+      const { data: profile } = await api.put<Profile>('/profile', getChanges());
       return completesOnboarding ? (await api.post<Profile>('/profile/complete-onboarding')).data : profile;
     },
     onSuccess(profile, { completesOnboarding }) {

@@ -1,4 +1,4 @@
-import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
+import { useIsMutating, useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
 import type { AxiosInstance } from 'axios';
 import { ApiError } from '../api/apiError';
 import { downloadBytes, uploadFile } from '../api/fileTransfers';
@@ -9,15 +9,22 @@ import type { PickedFile } from '../services/filePicker';
 import type { DownloadedFile } from '../services/services';
 import { cacheProfile } from './profile';
 
+const UPLOAD_MUTATION_KEY = ['uploadResume'];
+
 export function useUploadResume(onProgress: (fraction: number) => void): UseMutationResult<Profile, Error, PickedFile> {
   const api = useApi();
   const queryClient = useQueryClient();
   return useMutation({
+    mutationKey: UPLOAD_MUTATION_KEY,
     onMutate: () => onProgress(0),
     mutationFn: (file: PickedFile) => uploadFile<Profile>(api, '/profile/resume', file, onProgress),
     onSuccess: (profile) => cacheProfile(queryClient, profile),
     meta: { inlineErrors: 'all' },
   });
+}
+
+export function useIsUploadingResume(): boolean {
+  return useIsMutating({ mutationKey: UPLOAD_MUTATION_KEY }) > 0;
 }
 
 export function useDeleteResume(): UseMutationResult<Profile, Error, void> {

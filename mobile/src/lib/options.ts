@@ -19,16 +19,18 @@ export interface PickerOption<Value> {
 
 const REGION_INDEX = 3;
 
-const cityOptions = catalog.cities.map(({ name, aliases }) => ({ label: name, values: [name], aliases }));
 const regionOptions = catalog.regions.map(({ name, aliases, cities }) => ({ label: name, values: cities, aliases }));
 
-/** The largest job markets come first. */
-export const CITY_OPTIONS: PickerOption<string>[] = cityOptions;
+/** The largest job markets come first. A search for a region finds each of its cities. */
+export const CITY_OPTIONS: PickerOption<string>[] = catalog.cities.map(({ name, aliases }) => {
+  const regionNames = catalog.regions.filter(({ cities }) => cities.includes(name)).map((region) => region.name);
+  return { label: name, values: [name], aliases: [...aliases, ...regionNames] };
+});
 
 export const CITY_AND_REGION_OPTIONS: PickerOption<string>[] = [
-  ...cityOptions.slice(0, REGION_INDEX),
+  ...CITY_OPTIONS.slice(0, REGION_INDEX),
   ...regionOptions,
-  ...cityOptions.slice(REGION_INDEX),
+  ...CITY_OPTIONS.slice(REGION_INDEX),
 ];
 
 export const DOMAIN_LABELS: Record<Domain, string> = catalog.domainLabels;

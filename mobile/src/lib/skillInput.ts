@@ -1,4 +1,4 @@
-import { union } from 'es-toolkit';
+import { differenceBy, uniqBy } from 'es-toolkit';
 
 /** Reads typed or pasted text such as "java, spring boot" as separate skills. */
 export function splitTypedSkills(text: string): string[] {
@@ -9,5 +9,18 @@ export function splitTypedSkills(text: string): string[] {
 }
 
 export function mergeTypedSkills(skills: string[], text: string): string[] {
-  return union(skills, splitTypedSkills(text));
+  return deduplicateSkills([...skills, ...splitTypedSkills(text)]);
+}
+
+/** Keeps the first spelling of each skill. */
+export function deduplicateSkills(skills: string[]): string[] {
+  return uniqBy(skills, normalizeSkill);
+}
+
+export function excludeSkills(skills: string[], excludedSkills: string[]): string[] {
+  return differenceBy(skills, excludedSkills, normalizeSkill);
+}
+
+function normalizeSkill(skill: string): string {
+  return skill.toLowerCase().replace(/\s/g, '');
 }

@@ -7,6 +7,7 @@ interface InputButtonProps extends Omit<TouchableProps, 'children' | 'style'> {
   text?: string;
   placeholder: string;
   icon?: IconName;
+  isInvalid?: boolean;
   /** The look of a search bar. Any other input button ends in a chevron. */
   isFilled?: boolean;
 }
@@ -16,12 +17,13 @@ export function InputButton({
   text,
   placeholder,
   icon,
+  isInvalid,
   isFilled,
   ...touchableProps
 }: InputButtonProps): React.JSX.Element {
   const styles = useInputStyles();
   return (
-    <Touchable {...touchableProps} style={[styles.box, isFilled && styles.filled]}>
+    <Touchable {...touchableProps} style={[styles.box, isFilled && styles.filled, isInvalid && styles.invalid]}>
       {icon && <Icon name={icon} />}
       <AppText
         variant="title"

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 import type { PickerOption } from '../../lib/options';
 import { Field, type FieldProps } from './Field';
 import { InputButton } from './InputButton';
@@ -22,13 +23,19 @@ export function PickerField<Value>({
   const [isOpen, setIsOpen] = useState(false);
   const selectedLabel = options.find(({ values }) => values.includes(value))?.label;
 
+  const openPicker = (): void => {
+    Keyboard.dismiss();
+    setIsOpen(true);
+  };
+
   return (
     <Field {...fieldProps}>
       <InputButton
         aria-label={`${fieldProps.label}: ${selectedLabel ?? placeholder}`}
         text={selectedLabel}
         placeholder={placeholder}
-        onPress={() => setIsOpen(true)}
+        isInvalid={Boolean(fieldProps.error)}
+        onPress={openPicker}
       />
       {isOpen && (
         <OptionPicker

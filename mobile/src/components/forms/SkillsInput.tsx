@@ -1,10 +1,10 @@
-import { differenceBy, uniqBy, without } from 'es-toolkit';
+import { without } from 'es-toolkit';
 import { useEffect, useRef } from 'react';
 import { useDebounce } from 'use-debounce';
 import { useSkillNameResolver, useSkillSuggestions } from '../../data/skills';
 import { MAX_SKILL_COUNT } from '../../lib/limits';
-import { splitTypedSkills } from '../../lib/skillInput';
-import { Caption } from '../base/AppText';
+import { deduplicateSkills, excludeSkills, splitTypedSkills } from '../../lib/skillInput';
+import { AppText } from '../base/AppText';
 import { Chip, ChipGroup, RemovableChip } from '../base/Chip';
 import { Column } from '../base/Layout';
 import { TYPING_DEBOUNCE_MS } from './SearchBar';
@@ -36,7 +36,7 @@ export function SkillsInput({
   const resolveSkillName = useSkillNameResolver();
   const typedSkills = splitTypedSkills(text);
   const [query] = useDebounce(typedSkills.at(-1) ?? '', TYPING_DEBOUNCE_MS);
-  const suggestions = differenceBy(useSkillSuggestions(query).data?.items ?? [], skills, toLowerCase).slice(
+  const suggestions = excludeSkills(useSkillSuggestions(query).data?.items ?? [], skills).slice(
     0,
     MAX_SUGGESTION_COUNT,
   );
@@ -47,17 +47,21 @@ export function SkillsInput({
   useEffect(() => {
     latest.current = { skills, onChangeSkills };
   });
-  const updateSkills = (getNextSkills: (currentSkills: string[]) => string[]): void => {
-    latest.current.skills = uniqBy(getNextSkills(latest.current.skills), toLowerCase).slice(0, MAX_SKILL_COUNT);
+  const updateSkills = (nextSkills: string[]): void => {
+    latest.current.skills = deduplicateSkills(nextSkills);
     latest.current.onChangeSkills(latest.current.skills);
   };
 
   const addSkills = (spellings: string[]): void => {
-    onChangeText('');
-    updateSkills((currentSkills) => [...currentSkills, ...spellings]);
-    for (const spelling of without(spellings, ...suggestions)) {
+    const allSkills = deduplicateSkills([...skills, ...spellings]);
+    const acceptedSkills = allSkills.slice(0, MAX_SKILL_COUNT);
+    // Skills beyond the limit stay in the field.
+    onChangeText(allSkills.slice(MAX_SKILL_COUNT).join(', '));
+    updateSkills(acceptedSkills);
+
+    for (const spelling of without(acceptedSkills, ...skills, ...suggestions)) {
       void resolveSkillName(spelling).then((name) =>
-        updateSkills((currentSkills) => currentSkills.map((skill) => (skill === spelling ? name : skill))),
+        updateSkills(latest.current.skills.map((skill) => (skill === spelling ? name : skill))),
       );
     }
   };
@@ -77,10 +81,10 @@ export function SkillsInput({
       <TextField
         label={label}
         note={skills.length > 0 ? `${skills.length} of ${MAX_SKILL_COUNT}` : undefined}
+        hint={isFull ? 'Remove a skill to add another.' : undefined}
         error={error}
         icon="search"
-        placeholder={isFull ? 'Remove a skill to add another' : 'Search or type a skill'}
-        editable={!isFull}
+        placeholder="Search or type a skill"
         value={text}
         onChangeText={onChangeText}
         onSubmitEditing={() => addSkills(typedSkills)}
@@ -88,7 +92,7 @@ export function SkillsInput({
         autoCapitalize="none"
         autoCorrect={false}
       />
-      {typedSkills.length > 0 && (
+      {typedSkills.length > 0 && !isFull && (
         <ChipGroup>
           {query !== '' && suggestionChips}
           <Chip label={`Add "${text.trim()}"`} icon="create-outline" onPress={() => addSkills(typedSkills)} />
@@ -103,14 +107,10 @@ export function SkillsInput({
       )}
       {showsPopularSkills && !isFull && typedSkills.length === 0 && query === '' && suggestions.length > 0 && (
         <>
-          <Caption weight="medium">Popular skills</Caption>
+          <AppText variant="label">Popular skills</AppText>
           <ChipGroup>{suggestionChips}</ChipGroup>
         </>
       )}
     </Column>
   );
-}
-
-function toLowerCase(text: string): string {
-  return text.toLowerCase();
 }

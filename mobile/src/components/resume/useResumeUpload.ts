@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
+import { getErrorMessage, isRefusal } from '../../api/apiError';
 import { useServices } from '../../context/ServicesContext';
 import { useUploadResume } from '../../data/resume';
 import type { PickedFile } from '../../services/filePicker';
@@ -16,10 +17,28 @@ export function useResumeUpload(onUploaded?: () => void): ResumeUpload {
   const [fraction, setFraction] = useState(0);
   const upload = useUploadResume(setFraction);
 
+  const isMounted = useRef(false);
+  useEffect(() => {
+    isMounted.current = true;
+    return () => {
+      isMounted.current = false;
+    };
+  }, []);
+
   const uploadFile = (file: PickedFile | null | undefined): void => {
-    if (file) {
-      upload.mutate(file, { onSuccess: () => onUploaded?.() });
+    if (!file) {
+      return;
     }
+
+    upload.mutateAsync(file, { onSuccess: () => onUploaded?.() }).catch((error: unknown) => {
+      // An upload can outlast the screen that would show its error.
+      if (!isMounted.current) {
+        snackbar.showMessage({
+          text: `Your résumé wasn't uploaded. ${getErrorMessage(error)}`,
+          action: isRefusal(error) ? undefined : { label: 'Retry', onPress: () => uploadFile(file) },
+        });
+      }
+    });
   };
 
   return {

@@ -10,18 +10,20 @@ import { IconButton } from '../../components/base/IconButton';
 import { StepBar } from '../../components/base/Progress';
 import { PageHeading } from '../../components/base/Section';
 import { Field } from '../../components/forms/Field';
+import { Fieldset } from '../../components/forms/Fieldset';
 import { ResumeField } from '../../components/resume/ResumeField';
 import { ActionBar } from '../../components/screen/ActionBar';
 import { HeaderBar } from '../../components/screen/Header';
 import { Screen } from '../../components/screen/Screen';
 import { ScrollContent } from '../../components/screen/ScrollContent';
 import { useUpdateProfile } from '../../data/profile';
+import { useIsUploadingResume } from '../../data/resume';
 import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useServerErrors } from '../../hooks/useServerErrors';
 import { readAccountValue, writeAccountValue } from '../../lib/accountStorage';
 import { spacing } from '../../theme';
 import { SignOutButton } from '../account/SignOutButton';
-import { type ProfileValues, profileValuesSchema, toProfileValues } from './profileForm';
+import { type ProfileValues, profileValuesSchema, toProfileChanges, toProfileValues } from './profileForm';
 import { PROFILE_SECTIONS } from './profileSections';
 
 const STEPS = Object.values(PROFILE_SECTIONS);
@@ -52,6 +54,7 @@ function OnboardingSteps({ initialDraft }: { initialDraft: OnboardingDraft }): R
   const { heading, schema, Fields } = STEPS[stepNumber - 1] ?? PROFILE_SECTIONS.basics;
   const isLastStep = stepNumber === STEPS.length;
   const updateProfile = useUpdateProfile();
+  const isUploadingResume = useIsUploadingResume();
   const form = useForm({
     defaultValues: initialDraft.values,
     resolver: zodResolver(schema),
@@ -66,14 +69,23 @@ function OnboardingSteps({ initialDraft }: { initialDraft: OnboardingDraft }): R
     return subscribe({ formState: { values: true }, callback: ({ values }) => saveDraft(values) });
   }, [getValues, stepNumber, subscribe]);
 
-  const openPreviousStep = stepNumber > 1 ? () => setStepNumber(stepNumber - 1) : undefined;
+  const openStep = (nextStepNumber: number): void => {
+    // Detaches a save that is still running, whose success would change the step again.
+    updateProfile.reset();
+    form.reset(undefined, { keepValues: true });
+    setStepNumber(nextStepNumber);
+  };
+  const openPreviousStep = stepNumber > 1 ? () => openStep(stepNumber - 1) : undefined;
   useAndroidBack(openPreviousStep);
 
-  const saveStep = form.handleSubmit((changes) => {
+  const saveStep = form.handleSubmit(() => {
     const onboardingStep = isLastStep ? stepNumber : stepNumber + 1;
     updateProfile.mutate(
-      { changes: { ...changes, onboardingStep }, completesOnboarding: isLastStep },
-      { onSuccess: () => setStepNumber(onboardingStep) },
+      {
+        getChanges: () => ({ ...toProfileChanges(schema, getValues()), onboardingStep }),
+        completesOnboarding: isLastStep,
+      },
+      { onSuccess: () => openStep(onboardingStep) },
     );
   });
 
@@ -93,18 +105,20 @@ function OnboardingSteps({ initialDraft }: { initialDraft: OnboardingDraft }): R
       <ScrollContent key={stepNumber} gap="lg">
         <StepBar stepCount={STEPS.length} completedCount={stepNumber} />
         <PageHeading {...heading} />
-        <Fields form={form} />
-        {isLastStep && (
-          <Field label="Résumé" note="You can add it later">
-            <ResumeField />
-          </Field>
-        )}
+        <Fieldset isSaving={updateProfile.isPending}>
+          <Fields form={form} />
+          {isLastStep && (
+            <Field label="Résumé" note="You can add it later">
+              <ResumeField />
+            </Field>
+          )}
+        </Fieldset>
       </ScrollContent>
       <ActionBar>
         <Button
           label={isLastStep ? 'See my jobs' : 'Continue'}
           offlineLabel="Connect to continue"
-          isBusy={updateProfile.isPending}
+          isBusy={updateProfile.isPending || isUploadingResume}
           isFlexible
           onPress={saveStep}
         />

@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { Button } from '../../components/base/Button';
+import { Fieldset } from '../../components/forms/Fieldset';
 import { ActionBar } from '../../components/screen/ActionBar';
 import { BackHeader } from '../../components/screen/Header';
 import { Screen } from '../../components/screen/Screen';
@@ -9,7 +10,7 @@ import { useProfile, useUpdateProfile } from '../../data/profile';
 import { useEditorExit } from '../../hooks/useEditorExit';
 import { useServerErrors } from '../../hooks/useServerErrors';
 import type { ScreenProps } from '../../navigation/routes';
-import { toProfileValues } from './profileForm';
+import { toProfileChanges, toProfileValues } from './profileForm';
 import { PROFILE_SECTIONS } from './profileSections';
 import { ContactFields } from './sections/ContactFields';
 
@@ -25,11 +26,17 @@ export function ProfileEditorScreen({ route }: ScreenProps<'ProfileEditor'>): Re
   });
   useEditorExit({ isDirty: form.formState.isDirty, isSaved: updateProfile.isSuccess });
 
+  const saveSection = form.handleSubmit(() =>
+    updateProfile.mutate({ getChanges: () => toProfileChanges(schema, form.getValues()) }),
+  );
+
   return (
     <Screen header={<BackHeader title={title} />}>
-      <ScrollContent gap="lg">
-        <Fields form={form} />
-        {section === 'basics' && <ContactFields form={form} />}
+      <ScrollContent>
+        <Fieldset isSaving={updateProfile.isPending}>
+          <Fields form={form} />
+          {section === 'basics' && <ContactFields form={form} />}
+        </Fieldset>
       </ScrollContent>
       <ActionBar>
         <Button
@@ -37,7 +44,7 @@ export function ProfileEditorScreen({ route }: ScreenProps<'ProfileEditor'>): Re
           offlineLabel="Connect to save"
           isBusy={updateProfile.isPending}
           isFlexible
-          onPress={form.handleSubmit((changes) => updateProfile.mutate({ changes }))}
+          onPress={saveSection}
         />
       </ActionBar>
     </Screen>

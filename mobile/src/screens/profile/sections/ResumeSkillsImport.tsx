@@ -1,4 +1,4 @@
-import { difference, xor } from 'es-toolkit';
+import { xor } from 'es-toolkit';
 import { useState } from 'react';
 import type { ResumeSkills } from '../../../api/generated';
 import { AppText } from '../../../components/base/AppText';
@@ -14,7 +14,11 @@ import { Sheet } from '../../../components/screen/Sheet';
 import { useProfile } from '../../../data/profile';
 import { useFindResumeSkills } from '../../../data/resume';
 import { MAX_SKILL_COUNT } from '../../../lib/limits';
+import { excludeSkills } from '../../../lib/skillInput';
 import { formatCount } from '../../../lib/text';
+
+/** More chips than this would push the sheet's button off a small screen. */
+const MAX_SHORT_SHEET_SKILL_COUNT = 12;
 
 interface ResumeSkillsImportProps {
   currentSkills: string[];
@@ -28,7 +32,7 @@ export function ResumeSkillsImport({ currentSkills, onAddSkills }: ResumeSkillsI
   const [newSkills, setNewSkills] = useState<string[]>([]);
 
   const readResume = (): void =>
-    findSkills.mutate(undefined, { onSuccess: ({ skills }) => setNewSkills(difference(skills, currentSkills)) });
+    findSkills.mutate(undefined, { onSuccess: ({ skills }) => setNewSkills(excludeSkills(skills, currentSkills)) });
   const upload = useResumeUpload(readResume);
   const addSkills = (skills: string[]): void => {
     onAddSkills(skills);
@@ -88,6 +92,7 @@ function FoundSkillsSheet({ skills, maxCount, onConfirm, onClose }: FoundSkillsS
   return (
     <Sheet
       title={`We found ${formatCount(skills.length, 'new skill')}`}
+      isTall={skills.length > MAX_SHORT_SHEET_SKILL_COUNT}
       onClose={onClose}
       footer={
         <Button
