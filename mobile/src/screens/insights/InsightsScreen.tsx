@@ -11,6 +11,7 @@ import { QueryContent } from '../../components/states/QueryContent';
 import { ListSkeleton } from '../../components/states/Skeleton';
 import { useInsights } from '../../data/insights';
 import { ComparisonCard } from './ComparisonCard';
+import { MissingPartsMenu } from './MissingPartsMenu';
 import { SkillRecommendationsCard } from './SkillRecommendationsCard';
 import { CompletenessStatCard, ViewsStatCard } from './StatCards';
 
@@ -27,6 +28,7 @@ export function InsightsScreen(): React.JSX.Element {
               <CompletenessStatCard insights={insights} />
               <ViewsStatCard insights={insights} />
             </Row>
+            <MissingPartsMenu completeness={insights.completeness} missingParts={insights.missingParts} />
             <SkillRecommendationsCard recommendations={insights.skillRecommendations} />
             <Comparisons applications={insights.applications} />
           </>

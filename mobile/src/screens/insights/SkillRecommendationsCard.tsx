@@ -47,6 +47,6 @@ export function SkillRecommendationsCard({
 
 const styles = StyleSheet.create({
   card: { paddingBottom: spacing.xs },
-  skill: { width: '36%' },
+  skill: { width: '40%', paddingVertical: spacing.sm },
   jobCount: { minWidth: 64, textAlign: 'right' },
 });

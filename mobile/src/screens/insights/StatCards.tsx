@@ -4,11 +4,9 @@ import { AppText, Caption } from '../../components/base/AppText';
 import { Card } from '../../components/base/Card';
 import { Column, layoutStyles } from '../../components/base/Layout';
 import { ScoreRing } from '../../components/base/Progress';
-import { TextButton } from '../../components/base/TextButton';
 import { formatDate } from '../../lib/dates';
 import { formatCount } from '../../lib/text';
 import { createStylesHook, radius } from '../../theme';
-import { PROFILE_PART_PROMPTS, useOpenProfilePart } from '../profile/profileParts';
 
 const GRAPHIC_HEIGHT = 56;
 const EMPTY_BAR_HEIGHT = 3;
@@ -18,24 +16,14 @@ export function CompletenessStatCard({
 }: {
   insights: Insights;
 }): React.JSX.Element {
-  const openProfilePart = useOpenProfilePart();
-  const pointsPerPart = (100 - completeness) / missingParts.length;
-
   return (
     <Card style={layoutStyles.flexible}>
       <ScoreRing score={completeness} unit="%" label="Profile completeness" size={GRAPHIC_HEIGHT} />
       <Column>
         <AppText>Profile complete</AppText>
-        {missingParts.length === 0 && <Caption>Nothing left to add</Caption>}
-        <Column gap="xl" align="flex-start">
-          {missingParts.map((part) => (
-            <TextButton
-              key={part}
-              label={`${PROFILE_PART_PROMPTS[part]} +${pointsPerPart}`}
-              onPress={() => openProfilePart(part)}
-            />
-          ))}
-        </Column>
+        <Caption>
+          {missingParts.length === 0 ? 'Nothing left to add' : `${formatCount(missingParts.length, 'thing')} to add`}
+        </Caption>
       </Column>
     </Card>
   );
