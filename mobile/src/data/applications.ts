@@ -5,9 +5,12 @@ import type { PagedQuery } from '../api/pages';
 import { useApi } from '../context/SessionContext';
 import { invalidateQueries, queryKeys } from './client/queryKeys';
 import { useApiQuery, usePagedQuery } from './client/useApiQuery';
-import { getCachedItems, updateCachedJob } from './jobCache';
+import { getCachedItems, updateCachedApplication, updateCachedJob } from './jobCache';
 
 const POLL_INTERVAL_MS = 30_000;
+
+/** With no stale time, the list and the timeline refresh as they come into view, so neither lags behind the other. */
+const POLLING_OPTIONS = { refetchInterval: POLL_INTERVAL_MS, staleTime: 0 };
 
 export type ApplicationStage = keyof ApplicationPage['stageCounts'];
 
@@ -16,7 +19,7 @@ export function useApplications(stage: ApplicationStage, { isPolling = false } =
     queryKey: queryKeys.applications,
     path: '/applications',
     params: stage === 'all' ? {} : { stage },
-    refetchInterval: isPolling && POLL_INTERVAL_MS,
+    ...(isPolling && POLLING_OPTIONS),
     meta: { subject: 'your applications', isAvailableOffline: stage === 'all' },
   });
 }
@@ -31,7 +34,7 @@ export function useApplication(
     path: `/applications/${applicationId}`,
     findCachedData: () =>
       getCachedItems<Application>(queryClient, queryKeys.applications).find(({ id }) => id === applicationId),
-    refetchInterval: isPolling && POLL_INTERVAL_MS,
+    ...(isPolling && POLLING_OPTIONS),
     meta: { subject: 'this application' },
   });
 }
@@ -67,13 +70,16 @@ export function useApplyToJob(jobId: string): UseMutationResult<Application, Err
 export function useWithdrawApplication(applicationId: string): UseMutationResult<ApplicationState, Error, void> {
   const api = useApi();
   const queryClient = useQueryClient();
-  const queryKey = [...queryKeys.application, applicationId];
   return useMutation({
     mutationFn: async () =>
       (await api.patch<ApplicationState>(`/applications/${applicationId}/status`, { status: 'withdrawn' })).data,
-    onSuccess: (state) =>
-      queryClient.setQueryData<Application>(queryKey, (application) => application && { ...application, ...state }),
-    onSettled: () => invalidateQueries(queryClient, queryKey, queryKeys.applications),
+    onSuccess: (state) => updateCachedApplication(queryClient, applicationId, { ...state, isStale: false }),
+    onSettled(_state, error) {
+      // A refusal means that the status has changed. After any other failure, a refresh would fail too.
+      if (!error || isRefusal(error)) {
+        invalidateQueries(queryClient, queryKeys.application, queryKeys.applications, queryKeys.insights);
+      }
+    },
   });
 }
 
@@ -82,10 +88,7 @@ export function useSaveNote(applicationId: string): UseMutationResult<Applicatio
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: async (request) => (await api.put<Application>(`/applications/${applicationId}/note`, request)).data,
-    onSuccess(application) {
-      queryClient.setQueryData([...queryKeys.application, applicationId], application);
-      invalidateQueries(queryClient, queryKeys.applications);
-    },
+    onSuccess: ({ note }) => updateCachedApplication(queryClient, applicationId, { note }),
     meta: { inlineErrors: 'fields' },
   });
 }

@@ -22,24 +22,54 @@ export function findCachedJob(queryClient: QueryClient, jobId: string): MatchedJ
   );
 }
 
-/** Applies `changes` to every cached copy of the job, without making its query count as newly loaded. */
+/** Applies `changes` to every cached copy of the job. */
 export function updateCachedJob(
   queryClient: QueryClient,
   jobId: string,
   changes: Partial<Omit<CachedJob, 'company'>>,
 ): void {
   const updateJob = (job: CachedJob): CachedJob => (job.id === jobId ? { ...job, ...changes } : job);
-  const updateQueries = <Data>(keyPrefix: QueryKey, updateData: (data?: Data) => Data | undefined): void => {
-    for (const query of queryClient.getQueryCache().findAll({ queryKey: keyPrefix })) {
-      query.setState({ data: updateData(queryClient.getQueryData<Data>(query.queryKey)) });
-    }
-  };
 
-  updateQueries<CachedJob>([...queryKeys.job, jobId], (job) => job && updateJob(job));
-  updateQueries<PagedData<CachedJob>>(queryKeys.jobLists, (data) => mapItems(data, updateJob));
-  updateQueries<PagedData<Application>>(queryKeys.applications, (data) =>
+  updateQueries<CachedJob>(queryClient, [...queryKeys.job, jobId], (job) => job && updateJob(job));
+  updateQueries<PagedData<CachedJob>>(queryClient, queryKeys.jobLists, (data) => mapItems(data, updateJob));
+  updateQueries<PagedData<Application>>(queryClient, queryKeys.applications, (data) =>
     mapItems(data, (application) =>
       application.jobId === jobId ? { ...application, job: updateJob(application.job) } : application,
     ),
   );
+}
+
+/** Applies `changes` to every cached copy of the application. */
+export function updateCachedApplication(
+  queryClient: QueryClient,
+  applicationId: string,
+  changes: Partial<Application>,
+): void {
+  const updateApplication = (application: Application): Application =>
+    application.id === applicationId ? { ...application, ...changes } : application;
+
+  updateQueries<Application>(
+    queryClient,
+    [...queryKeys.application, applicationId],
+    (application) => application && updateApplication(application),
+  );
+  updateQueries<PagedData<Application>>(queryClient, queryKeys.applications, (data) =>
+    mapItems(data, updateApplication),
+  );
+}
+
+/** Unlike `setQueriesData`, this does not make a query count as newly loaded. */
+function updateQueries<Data>(
+  queryClient: QueryClient,
+  keyPrefix: QueryKey,
+  updateData: (data?: Data) => Data | undefined,
+): void {
+  for (const query of queryClient.getQueryCache().findAll({ queryKey: keyPrefix })) {
+    const updateQuery = (): void =>
+      query.setState({ data: updateData(queryClient.getQueryData<Data>(query.queryKey)) });
+
+    updateQuery();
+    // A request in flight writes data from before the update, whether it completes or is cancelled.
+    query.promise?.then(updateQuery, updateQuery);
+  }
 }

@@ -7,10 +7,8 @@ import { invalidateQueries, queryKeys } from './client/queryKeys';
 import { usePagedQuery } from './client/useApiQuery';
 import { updateCachedJob } from './jobCache';
 
-interface SavedStateChange {
-  jobId: string;
-  isSaved: boolean;
-}
+/** The value of `isSaved` that the server last confirmed, for each job that has requests pending. */
+const confirmedStatesByJobId = new Map<string, boolean>();
 
 export function useSavedJobs(): PagedQuery<SavedJobPage> {
   return usePagedQuery({
@@ -21,23 +19,34 @@ export function useSavedJobs(): PagedQuery<SavedJobPage> {
 }
 
 /** Shows the change in every list at once, and reverts it if the request fails. */
-export function useSetJobSaved(): UseMutationResult<unknown, Error, SavedStateChange> {
+export function useSetJobSaved(jobId: string): UseMutationResult<unknown, Error, boolean> {
   const api = useApi();
   const queryClient = useQueryClient();
+  const url = `/saved-jobs/${jobId}`;
+  const isOnlyPendingRequest = (): boolean => queryClient.isMutating({ mutationKey: [url] }) === 1;
+
   return useMutation({
+    // The key also keeps a pending request on its own job when the list recycles the card.
+    mutationKey: [url],
     // One scope sends quick taps in order.
-    scope: { id: 'savedJobs' },
-    mutationFn: ({ jobId, isSaved }: SavedStateChange) =>
-      api.request({ method: isSaved ? 'PUT' : 'DELETE', url: `/saved-jobs/${jobId}` }),
-    onMutate({ jobId, isSaved }) {
+    scope: { id: url },
+    mutationFn: (isSaved: boolean) => api.request({ method: isSaved ? 'PUT' : 'DELETE', url }),
+    onMutate(isSaved) {
+      if (isOnlyPendingRequest()) {
+        confirmedStatesByJobId.set(jobId, !isSaved);
+      }
       playLightHaptic();
       updateCachedJob(queryClient, jobId, { isSaved });
     },
-    onError: (_error, { jobId, isSaved }) => updateCachedJob(queryClient, jobId, { isSaved: !isSaved }),
-    onSuccess(_response, { jobId, isSaved }) {
-      // A refresh that was in flight during the tap may have restored the old value.
-      updateCachedJob(queryClient, jobId, { isSaved });
+    onSuccess(_response, isSaved) {
+      confirmedStatesByJobId.set(jobId, isSaved);
       invalidateQueries(queryClient, queryKeys.savedJobs);
+    },
+    onSettled() {
+      if (isOnlyPendingRequest()) {
+        updateCachedJob(queryClient, jobId, { isSaved: confirmedStatesByJobId.get(jobId) });
+        confirmedStatesByJobId.delete(jobId);
+      }
     },
   });
 }

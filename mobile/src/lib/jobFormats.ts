@@ -1,11 +1,24 @@
+import { intersection, union } from 'es-toolkit';
 import type { Company, SearchPage } from '../api/generated';
 import type { Job } from '../api/job';
 import { formatCount, formatList } from './text';
 
 export const REMOTE_LABEL = 'Work from home';
 
-export function formatLocations({ cities, remote }: Pick<Job, 'cities' | 'remote'>, maxCount?: number): string {
-  return formatList(remote ? [...cities, REMOTE_LABEL] : cities, maxCount);
+export type Locations = Pick<Job, 'cities' | 'remote'>;
+
+function listLocations({ cities, remote }: Locations): string[] {
+  return remote ? [...cities, REMOTE_LABEL] : cities;
+}
+
+export function formatLocations(locations: Locations, maxCount?: number): string {
+  return formatList(listLocations(locations), maxCount);
+}
+
+/** "Pune +2". It names one of `selectedLocations` if it can, so that a filtered list shows why the job is in it. */
+export function formatLocationSummary(job: Locations, selectedLocations: Locations = job): string {
+  const locations = listLocations(job);
+  return formatList(union(intersection(locations, listLocations(selectedLocations)), locations), 1);
 }
 
 export function formatExperienceRange({ minExpYears, maxExpYears }: Pick<Job, 'minExpYears' | 'maxExpYears'>): string {
@@ -47,7 +60,7 @@ export function formatResponseRate({
 }
 
 export function formatJobCount({ totalCount, isTotalCountCapped }: SearchPage): string {
-  return isTotalCountCapped ? `${totalCount}+ jobs` : formatCount(totalCount, 'job');
+  return isTotalCountCapped ? `${totalCount.toLocaleString('en-IN')}+ jobs` : formatCount(totalCount, 'job');
 }
 
 export function formatShareText(job: Job, shareUrl: string): string {

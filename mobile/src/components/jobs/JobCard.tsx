@@ -2,8 +2,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import type { MatchedJob } from '../../api/generated';
 import { useSetJobSaved } from '../../data/savedJobs';
-import { formatAge } from '../../lib/dates';
-import { formatExperienceRange, formatLocations, formatSalaryRange } from '../../lib/jobFormats';
+import { formatExperienceRange, formatLocationSummary, formatSalaryRange, type Locations } from '../../lib/jobFormats';
 import { formatCount, joinFacts } from '../../lib/text';
 import { Caption } from '../base/AppText';
 import { Card } from '../base/Card';
@@ -19,11 +18,19 @@ import { SkillTags } from './SkillTags';
 
 interface JobCardProps {
   job: MatchedJob;
+  /** A prop, so that the memoized card renders again when time has passed but the job is unchanged. */
+  postedAge: string | null;
+  selectedLocations?: Locations;
   onOpen: (jobId: string) => void;
 }
 
-export const JobCard = memo(function JobCard({ job, onOpen }: JobCardProps): React.JSX.Element {
-  const { mutate: setJobSaved } = useSetJobSaved();
+export const JobCard = memo(function JobCard({
+  job,
+  postedAge,
+  selectedLocations,
+  onOpen,
+}: JobCardProps): React.JSX.Element {
+  const { mutate: setJobSaved } = useSetJobSaved(job.id);
 
   return (
     <View>
@@ -37,7 +44,7 @@ export const JobCard = memo(function JobCard({ job, onOpen }: JobCardProps): Rea
           <ScoreRing score={job.matchScore} />
         </CardHeading>
         <CompactFacts>
-          <CompactFact icon="location-outline" text={formatLocations(job, 1)} />
+          <CompactFact icon="location-outline" text={formatLocationSummary(job, selectedLocations)} />
           <CompactFact icon="briefcase-outline" text={formatExperienceRange(job)} />
           <CompactFact icon="wallet-outline" text={formatSalaryRange(job)} />
         </CompactFacts>
@@ -45,9 +52,7 @@ export const JobCard = memo(function JobCard({ job, onOpen }: JobCardProps): Rea
         <Row wraps style={cardFooterStyles.footer}>
           {job.applicationId && <Tag label="Applied" tone="info" icon="checkmark-circle" isPill />}
           {job.status === 'closed' && <Tag label="Closed" tone="neutral" icon="lock-closed" isPill />}
-          <Caption>
-            {joinFacts(job.postedAt && formatAge(job.postedAt), formatCount(job.applicantCount, 'applicant'))}
-          </Caption>
+          <Caption>{joinFacts(postedAge, formatCount(job.applicantCount, 'applicant'))}</Caption>
         </Row>
       </Card>
       <IconButton
@@ -55,7 +60,7 @@ export const JobCard = memo(function JobCard({ job, onOpen }: JobCardProps): Rea
         color={job.isSaved ? 'primary' : 'textSecondary'}
         label={`${job.isSaved ? 'Unsave' : 'Save'} ${job.title}`}
         offlineMessage="Connect to apply"
-        onPress={() => setJobSaved({ jobId: job.id, isSaved: !job.isSaved })}
+        onPress={() => setJobSaved(!job.isSaved)}
         style={cardFooterStyles.cornerButton}
       />
     </View>

@@ -20,13 +20,18 @@ interface TimelineProps {
 export function Timeline({ history, upcomingStatuses = [] }: TimelineProps): React.JSX.Element {
   const styles = useStyles();
   const steps = [...history, ...upcomingStatuses.map((status) => ({ status, at: null, message: null }))];
+  const currentStepIndex = upcomingStatuses.length > 0 ? history.length - 1 : null;
 
   return (
     <View role="list">
       {steps.map(({ status, at, message }, stepIndex) => (
         <Row key={status} accessible role="listitem" gap="md" align="stretch">
           <Column align="center">
-            {at ? <ReachedMarker status={status} /> : <View style={[styles.marker, styles.upcomingMarker]} />}
+            {at ? (
+              <ReachedMarker status={status} isCurrent={stepIndex === currentStepIndex} />
+            ) : (
+              <View style={[styles.marker, styles.upcomingMarker]} />
+            )}
             {stepIndex < steps.length - 1 && (
               <View style={[styles.line, stepIndex < history.length - 1 && styles.reachedLine]} />
             )}
@@ -50,9 +55,17 @@ export function Timeline({ history, upcomingStatuses = [] }: TimelineProps): Rea
   );
 }
 
-function ReachedMarker({ status }: { status: ApplicationStatus }): React.JSX.Element {
+function ReachedMarker({ status, isCurrent }: { status: ApplicationStatus; isCurrent: boolean }): React.JSX.Element {
   const styles = useStyles();
   const { colors } = useTheme();
+  if (isCurrent) {
+    return (
+      <View style={[styles.marker, styles.currentMarker]}>
+        <View style={styles.currentDot} />
+      </View>
+    );
+  }
+
   const isProgress = APPLICATION_STEPS.includes(status);
   return (
     <View
@@ -74,6 +87,8 @@ const useStyles = createStylesHook(({ colors }) => ({
     justifyContent: 'center',
     borderRadius: radius.full,
   },
+  currentMarker: { borderWidth: 2, borderColor: colors.primary },
+  currentDot: { width: spacing.md, height: spacing.md, borderRadius: radius.full, backgroundColor: colors.primary },
   upcomingMarker: { borderWidth: 1.5, borderColor: colors.inputBorder },
   line: { flex: 1, width: 2, marginVertical: 2, backgroundColor: colors.divider },
   reachedLine: { backgroundColor: colors.primary },

@@ -1,9 +1,11 @@
-import { FlashList } from '@shopify/flash-list';
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { uniqBy } from 'es-toolkit';
-import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { type ReactElement, type ReactNode, useMemo, useRef } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getItems, type Page, type PagedQuery } from '../../api/pages';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { sizes, spacing, useTheme } from '../../theme';
 import { Caption } from '../base/AppText';
@@ -34,7 +36,13 @@ export function PagedList<Item extends { id: string }>({
   skeleton = <ListSkeleton />,
 }: PagedListProps<Item>): React.JSX.Element {
   const insets = useSafeAreaInsets();
-  const refreshControl = useRefreshControl(query);
+  const isOnline = useIsOnline();
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useScrollToTop(listRef);
+  // Read while rendering, because a query reports changes only to the fields that a render has used.
+  const { fetchStatus, hasNextPage, isFetchingNextPage, isFetchNextPageError, isStale, refetch } = query;
+  // A list that mounts for new parameters is already loading, and `refetch` would request the previous ones.
+  const refreshControl = useRefreshControl({ isStale: isStale && fetchStatus === 'idle', refetch });
   const data = isResourceUnavailable(query.error) ? undefined : query.data;
   // A row whose sort key changes between two requests can be on two pages.
   const items = useMemo(() => uniqBy(getItems(data), ({ id }) => id), [data]);
@@ -48,15 +56,21 @@ export function PagedList<Item extends { id: string }>({
     );
   }
 
-  const loadNextPage = (): void => {
-    if (query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError) {
-      void query.fetchNextPage();
+  const loadNextPage = async (): Promise<void> => {
+    if (!hasNextPage || isFetchingNextPage || isFetchNextPageError) {
+      return;
     }
+    // The next page would displace a refresh that is running, or that is due on reconnecting.
+    if (fetchStatus === 'fetching' || !isOnline) {
+      await refetch({ cancelRefetch: false });
+    }
+    await query.fetchNextPage({ cancelRefetch: false });
   };
 
   return (
     <Column isFlexible aria-busy={query.isPlaceholderData} style={query.isPlaceholderData && styles.outdated}>
       <FlashList
+        ref={listRef}
         data={items}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <View style={styles.row}>{renderItem(item)}</View>}

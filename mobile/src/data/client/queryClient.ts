@@ -1,4 +1,4 @@
-import { MutationCache, onlineManager, QueryCache, QueryClient } from '@tanstack/react-query';
+import { MutationCache, onlineManager, QueryCache, QueryClient, type QueryFilters } from '@tanstack/react-query';
 import { noop } from 'es-toolkit';
 import { ApiError, getErrorMessage, isRefusal } from '../../api/apiError';
 import type { Snackbar } from '../../services/services';
@@ -19,6 +19,13 @@ declare module '@tanstack/react-query' {
   }
 }
 
+/** A screen shows the failure of its first load, and a list's footer that of its next page. */
+const FAILED_REFRESHES: QueryFilters = {
+  type: 'active',
+  predicate: ({ meta, state }) =>
+    meta?.subject !== undefined && state.status === 'error' && state.data !== undefined && !state.fetchMeta?.fetchMore,
+};
+
 /** Every failure is reported here: a refusal shows the server's message, and anything else offers Retry. */
 export function createQueryClient(snackbar: Snackbar): QueryClient {
   const showFailure = (error: Error, text: string, retry: () => Promise<unknown>): void => {
@@ -27,7 +34,7 @@ export function createQueryClient(snackbar: Snackbar): QueryClient {
     snackbar.showMessage(isRefusal(error) ? { text: error.message } : { text, action });
   };
 
-  return new QueryClient({
+  const queryClient: QueryClient = new QueryClient({
     defaultOptions: {
       queries: {
         staleTime: STALE_TIME_MS,
@@ -39,11 +46,15 @@ export function createQueryClient(snackbar: Snackbar): QueryClient {
     },
     queryCache: new QueryCache({
       onError(error, query) {
-        // A screen shows the failure of its first load, and a list's footer that of its next page.
-        const isRefresh = query.state.data !== undefined && !query.state.fetchMeta?.fetchMore;
-        if (isRefresh && query.meta?.subject && query.isActive() && onlineManager.isOnline()) {
-          showFailure(error, `Couldn't refresh ${query.meta.subject}.`, () => query.fetch());
+        const failedQueries = queryClient.getQueryCache().findAll(FAILED_REFRESHES);
+        if (!onlineManager.isOnline() || !failedQueries.some(({ queryHash }) => queryHash === query.queryHash)) {
+          return;
         }
+
+        // Each message replaces the one before it, so it speaks for every failed refresh and retries them all.
+        const hasOneSubject = failedQueries.every(({ meta }) => meta?.subject === query.meta?.subject);
+        const text = hasOneSubject ? `Couldn't refresh ${query.meta?.subject}.` : "Couldn't refresh.";
+        showFailure(error, text, () => queryClient.refetchQueries(FAILED_REFRESHES));
       },
     }),
     mutationCache: new MutationCache({
@@ -56,4 +67,5 @@ export function createQueryClient(snackbar: Snackbar): QueryClient {
       },
     }),
   });
+  return queryClient;
 }

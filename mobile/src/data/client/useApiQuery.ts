@@ -9,12 +9,14 @@ import {
 } from '@tanstack/react-query';
 import type { Page, PagedQuery } from '../../api/pages';
 import { useApi } from '../../context/SessionContext';
+import { useIsOnline } from '../../hooks/useIsOnline';
 
 interface RequestOptions {
   queryKey: QueryKey;
   path: string;
   meta?: QueryMeta;
   refetchInterval?: number | false;
+  staleTime?: number;
 }
 
 interface ApiQueryOptions<Data> extends RequestOptions {
@@ -24,7 +26,7 @@ interface ApiQueryOptions<Data> extends RequestOptions {
 
 interface PagedQueryOptions extends RequestOptions {
   params?: object;
-  /** Keeps showing the previous results while those for new `params` load. */
+  /** Keeps showing the previous results while those for new `params` load, unless offline, when none will. */
   keepsPreviousResults?: boolean;
   /** Leaves refreshing to the list's screen, so that other screens that read the list see a stable order. */
   hasStableOrder?: boolean;
@@ -50,6 +52,7 @@ export function usePagedQuery<PageData extends Page<unknown>>({
   ...options
 }: PagedQueryOptions): PagedQuery<PageData> {
   const api = useApi();
+  const isOnline = useIsOnline();
   return useInfiniteQuery<PageData, Error, InfiniteData<PageData>, QueryKey, string | null>({
     ...options,
     ...getRetention(options.meta),
@@ -59,7 +62,7 @@ export function usePagedQuery<PageData extends Page<unknown>>({
       (await api.get<PageData>(path, { params: { ...params, cursor: pageParam }, signal })).data,
     initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,
-    placeholderData: keepsPreviousResults ? keepPreviousData : undefined,
+    placeholderData: keepsPreviousResults && isOnline ? keepPreviousData : undefined,
   });
 }
 

@@ -47,7 +47,7 @@ export function HomeScreen(): React.JSX.Element {
         />
       </Column>
       <FeedChips filter={filter} onChange={(changes) => setFilter({ ...filter, ...changes })} />
-      <JobList key={JSON.stringify(filter)} query={feedQuery} emptyState={emptyState} />
+      <JobList key={JSON.stringify(filter)} query={feedQuery} selectedLocations={filter} emptyState={emptyState} />
     </Screen>
   );
 }

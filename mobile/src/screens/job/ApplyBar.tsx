@@ -16,7 +16,7 @@ export function ApplyBar({ job }: { job: MatchedJob }): React.JSX.Element {
   const { snackbar } = useServices();
   const hasResume = Boolean(useProfile().data?.resumeFileName);
   const applyToJob = useApplyToJob(job.id);
-  const { mutate: setJobSaved } = useSetJobSaved();
+  const { mutate: setJobSaved } = useSetJobSaved(job.id);
   const { mutate: requestPushPermission } = useRequestPushPermission();
   const [isResumeSheetOpen, setIsResumeSheetOpen] = useState(false);
 
@@ -40,7 +40,7 @@ export function ApplyBar({ job }: { job: MatchedJob }): React.JSX.Element {
         icon={job.isSaved ? 'bookmark' : 'bookmark-outline'}
         label={saveLabel}
         offlineLabel={saveLabel}
-        onPress={() => setJobSaved({ jobId: job.id, isSaved: !job.isSaved })}
+        onPress={() => setJobSaved(!job.isSaved)}
       />
       {job.applicationId ? (
         <Button

@@ -6,6 +6,7 @@ import { JobOverview } from '../../components/jobs/JobOverview';
 import { BackHeader } from '../../components/screen/Header';
 import { Screen } from '../../components/screen/Screen';
 import { QueryContent } from '../../components/states/QueryContent';
+import { isResourceUnavailable } from '../../components/states/QueryFallback';
 import { useServices } from '../../context/ServicesContext';
 import type { CachedJob } from '../../data/jobCache';
 import { useJob } from '../../data/jobs';
@@ -17,9 +18,10 @@ import { ReportSheet } from './ReportSheet';
 
 export function JobScreen({ navigation, route }: ScreenProps<'Job'>): React.JSX.Element {
   const jobQuery = useJob(route.params.jobId);
+  const availableJob = isResourceUnavailable(jobQuery.error) ? undefined : jobQuery.data;
 
   return (
-    <Screen header={<BackHeader>{jobQuery.data && <JobHeaderActions job={jobQuery.data} />}</BackHeader>}>
+    <Screen header={<BackHeader>{availableJob && <JobHeaderActions job={availableJob} />}</BackHeader>}>
       <QueryContent query={jobQuery} renderFooter={(job) => <ApplyBar job={job} />}>
         {({ applicationId, ...job }) => (
           <JobOverview

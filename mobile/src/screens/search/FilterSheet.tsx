@@ -27,7 +27,9 @@ interface FilterSheetProps {
 export function FilterSheet({ initialFilter, onApply, onClose }: FilterSheetProps): React.JSX.Element {
   const { draft, updateDraft, filter } = useFilterDraft(initialFilter);
   const [countedFilter] = useDebounce(filter, TYPING_DEBOUNCE_MS, { equalityFn: isEqual });
-  const firstPage = useJobSearch({ ...countedFilter, limit: 1 }).data?.pages[0];
+  const countQuery = useJobSearch({ ...countedFilter, limit: 1 });
+  const isCountCurrent = isEqual(filter, countedFilter) && !countQuery.isPlaceholderData;
+  const firstPage = isCountCurrent ? countQuery.data?.pages[0] : undefined;
 
   return (
     <Sheet

@@ -50,6 +50,7 @@ export function SearchResults({ filter, onClearFilters }: SearchResultsProps): R
       <JobList
         key={JSON.stringify([filter, sortBy])}
         query={searchQuery}
+        selectedLocations={filter}
         header={
           correctedKeyword && (
             <Notice
