@@ -63,6 +63,8 @@ declareFlows(test, {
     captureState('admin-company', 'Restore company'),
     tapControls(/^Backend Engineer/),
     captureState('admin-post', 'Restore post'),
+    tapControls('Restore post'),
+    captureState('admin-restore-dialog', 'Restore this post?'),
     openAccount('recruiter1@example.com'),
     tapControls(/^Closed/),
     captureState('recruiter-jobs', 'Removed by Mauka'),

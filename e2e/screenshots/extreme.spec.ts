@@ -1,15 +1,14 @@
 import { test } from '../support/fixtures.js';
 import { createExtremeData } from './support/extreme-data.js';
 import { declareFlows } from './support/flow.js';
-import { captureState, scrollToText, tapControls } from './support/steps.js';
+import { captureState, tapControls } from './support/steps.js';
 
 declareFlows(test, {
   'extreme-seeker': [
     async ({ api, app }) => app.openAs((await createExtremeData(api)).seeker),
     captureState('home', 'Principal Distributed'),
     tapControls('Alerts'),
-    scrollToText('10 of 10 alerts'),
-    captureState('alerts', 'Delete one to add another'),
+    captureState('alerts', 'Delete an alert to add another', { scrollsToText: true }),
     tapControls(/^Edit /),
     captureState('alert-editor', 'Edit alert'),
     tapControls('Back', 'Profile'),
@@ -23,8 +22,7 @@ declareFlows(test, {
     tapControls(/^श्री वेंकटेश्वर/),
     captureState('company', 'Open jobs'),
     tapControls('Back', 'Apply'),
-    scrollToText('About the role'),
-    captureState('job-applied', 'You applied to this job.'),
+    captureState('job-applied', 'You applied to this job.', { scrollsToText: true }),
     tapControls('Track it'),
     captureState('application', 'Timeline'),
     tapControls('Back', 'Back', 'Applications'),

@@ -2,14 +2,7 @@ import { DEMO_EMAILS } from '../../server/dev/demo/accounts.data.js';
 import { demoTest } from '../support/fixtures.js';
 import { combineSteps, declareFlows } from './support/flow.js';
 import { captureFallbackStates, failRequests, overrideResponse, restoreNetwork } from './support/network-steps.js';
-import {
-  captureOfflineState,
-  captureState,
-  fillField,
-  openAccount,
-  scrollToText,
-  tapControls,
-} from './support/steps.js';
+import { captureOfflineState, captureState, fillField, openAccount, tapControls } from './support/steps.js';
 
 const openRecruiter = openAccount(DEMO_EMAILS.recruiter);
 const openApplicants = combineSteps(openRecruiter, tapControls(/Platform Engineer.* Applicants/));
@@ -43,8 +36,7 @@ declareFlows(demoTest, {
     captureState('role-picker', 'Blockchain'),
     tapControls('Close', 'Back', /^Manage/, 'Edit'),
     captureState('full', 'Edit job'),
-    ({ app }) => app.getField('Description').scrollIntoViewIfNeeded(),
-    captureState('end', 'Description'),
+    captureState('end', 'Description', { scrollsToText: true }),
     tapControls('Preview'),
     captureState('preview', 'their own match score'),
     tapControls('Back'),
@@ -56,11 +48,11 @@ declareFlows(demoTest, {
   'recruiter-applicants': [
     captureFallbackStates('/jobs/:id/applicants', openApplicants),
     captureState('full', /^Applied /),
-    tapControls(/^Select /),
+    tapControls('Select Rohan Nair'),
     captureState('selection', '1 selected'),
     tapControls('Reject'),
     captureState('reject-sheet', 'Yes, reject'),
-    tapControls('Close', '1 selected', 'Filter applicants'),
+    tapControls('Close', 'Select Rohan Nair', 'Filter applicants'),
     captureState('filter-sheet', 'Show applicants'),
     ({ app }) => app.typeSkill('Has any of these skills', 'COBOL'),
     tapControls('Show applicants'),
@@ -71,8 +63,7 @@ declareFlows(demoTest, {
   'recruiter-applicant': [
     openShortlistedApplicant,
     captureState('full', 'Skills for this job'),
-    scrollToText(/^Shortlisted$/),
-    captureState('history', 'History'),
+    captureState('history', 'History', { scrollsToText: true }),
     tapControls('Invite to interview'),
     captureState('status-sheet', 'Yes, invite to interview'),
     tapControls('Close'),

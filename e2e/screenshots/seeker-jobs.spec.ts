@@ -3,14 +3,7 @@ import { DEMO_EMAILS } from '../../server/dev/demo/accounts.data.js';
 import { demoTest } from '../support/fixtures.js';
 import { declareFlows, type Step } from './support/flow.js';
 import { captureFallbackStates, failRequests, overrideResponse } from './support/network-steps.js';
-import {
-  captureOfflineState,
-  captureState,
-  fillField,
-  openAccount,
-  scrollToText,
-  tapControls,
-} from './support/steps.js';
+import { captureOfflineState, captureState, fillField, openAccount, tapControls } from './support/steps.js';
 
 const openSeeker = openAccount(DEMO_EMAILS.seeker);
 const openFirstJob = tapControls(/Match score/);
@@ -36,8 +29,7 @@ declareFlows(demoTest, {
     captureState('filtered', /\d applicants/),
     failRequests('/feed'),
     ({ app }) => app.scrollListUntilVisible(app.getText("Couldn't load more.")),
-    scrollToText("Couldn't load more."),
-    captureState('next-page-failed', "Couldn't load more."),
+    captureState('next-page-failed', "Couldn't load more.", { scrollsToText: true }),
     tapControls('Work from home'),
     captureOfflineState,
   ],
@@ -61,8 +53,7 @@ declareFlows(demoTest, {
     captureState('empty', /^Show \d/),
     tapControls('Pune', 'Bengaluru', 'Backend'),
     captureState('full', /^Show \d/),
-    scrollToText('Any time'),
-    captureState('end', 'Date posted'),
+    captureState('end', 'Date posted', { scrollsToText: true }),
     tapControls(/^Show \d/),
     captureState('applied', 'Save as alert'),
   ],
@@ -71,8 +62,7 @@ declareFlows(demoTest, {
     captureState('low-match', 'Low match'),
     tapControls('Back', /^Senior Backend Engineer Tessellate/),
     captureState('full', 'Strong match'),
-    scrollToText('About the role'),
-    captureState('description', 'About the role'),
+    captureState('description', 'About the role', { scrollsToText: true }),
     tapControls('Share job'),
     captureState('share-dialog', 'Copy'),
     tapControls('Cancel', 'Report job'),

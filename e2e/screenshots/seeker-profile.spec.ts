@@ -2,14 +2,7 @@ import { DEMO_EMAILS } from '../../server/dev/demo/accounts.data.js';
 import { demoTest } from '../support/fixtures.js';
 import { declareFlows } from './support/flow.js';
 import { captureFallbackStates } from './support/network-steps.js';
-import {
-  captureOfflineState,
-  captureState,
-  fillField,
-  openAccount,
-  scrollToText,
-  tapControls,
-} from './support/steps.js';
+import { captureOfflineState, captureState, fillField, openAccount, tapControls } from './support/steps.js';
 
 const openSeeker = openAccount(DEMO_EMAILS.seeker);
 
@@ -17,8 +10,7 @@ declareFlows(demoTest, {
   insights: [
     captureFallbackStates('/insights', openSeeker, tapControls('Insights')),
     captureState('full', 'How you compare'),
-    scrollToText('You score higher than'),
-    captureState('comparisons', 'You score higher than'),
+    captureState('comparisons', 'You score higher than', { scrollsToText: true }),
     captureOfflineState,
   ],
   profile: [

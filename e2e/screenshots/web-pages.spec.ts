@@ -1,8 +1,8 @@
 import { expect } from '@playwright/test';
 import { START_DIGEST_TASK } from '../../server/src/alerts/digest.tasks.js';
-import { createPool } from '../../server/src/database/database.js';
 import { BROWSER_API_URL } from '../support/browser.js';
 import { test } from '../support/fixtures.js';
+import { executeStatement } from '../support/server.js';
 import { createExtremeData } from './support/extreme-data.js';
 import { declareFlows, type Step } from './support/flow.js';
 import { captureState, tapControls } from './support/steps.js';
@@ -18,11 +18,11 @@ function openMail(subjectPattern: RegExp): Step {
 }
 
 /** Enqueues the task that the scheduler starts at 09:00 IST, with a window that ends now. */
-const startDigest: Step = async ({ api }) => {
-  const pool = createPool(api.server.databaseUrl);
-  await pool.query('select graphile_worker.add_job($1, $2)', [START_DIGEST_TASK.name, { _cron: { ts: new Date() } }]);
-  await pool.end();
-};
+const startDigest: Step = ({ api }) =>
+  executeStatement(api.server, 'select graphile_worker.add_job($1, $2)', [
+    START_DIGEST_TASK.name,
+    { _cron: { ts: new Date() } },
+  ]);
 
 declareFlows(test, {
   mail: [

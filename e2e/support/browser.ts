@@ -29,6 +29,7 @@ export function createLaunchOptions(appPort: number, apiPort: number): LaunchOpt
   ];
   return {
     executablePath: findChromium(),
-    args: [`--host-resolver-rules=${resolverRules.join(',')}`, '--no-proxy-server'],
+    // Without --disable-gpu, headless Chromium emulates a GPU, which is slower than drawing directly.
+    args: [`--host-resolver-rules=${resolverRules.join(',')}`, '--no-proxy-server', '--disable-gpu'],
   };
 }

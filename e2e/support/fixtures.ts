@@ -7,26 +7,38 @@ import { Api } from './api.js';
 import { App } from './app.js';
 import { createLaunchOptions } from './browser.js';
 import { APP_BUILD_DIRECTORY } from './paths.js';
-import { runWithServer } from './server.js';
+import { runWithServer, type Server, truncateTables } from './server.js';
 
-const browserTest = baseTest.extend<{ app: App }, { appPort: number; apiPort: number }>({
-  appPort: [
-    async ({}, provide) => {
-      const port = await getPort();
-      const staticServer = createServer(sirv(APP_BUILD_DIRECTORY, { single: true })).listen(port, '127.0.0.1');
-      await once(staticServer, 'listening');
-      await provide(port);
-      staticServer.close();
+// Each worker is a process of its own, and so has its own ports.
+const appPort = await getPort();
+const apiPort = await getPort();
+
+/** Each test starts from an empty database. */
+export const test = baseTest.extend<{ api: Api; app: App }, { hasDemoData: boolean; server: Server }>({
+  hasDemoData: [false, { scope: 'worker' }],
+
+  server: [
+    ({ hasDemoData }, provide) => runWithServer({ port: apiPort, hasDemoData }, provide),
+    // With a timeout of its own, the start-up does not count against the worker's first test.
+    { scope: 'worker', timeout: 180_000 },
+  ],
+
+  launchOptions: [
+    async ({ launchOptions }, provide) => {
+      const appServer = createServer(sirv(APP_BUILD_DIRECTORY, { single: true })).listen(appPort, '127.0.0.1');
+      await once(appServer, 'listening');
+      await provide({ ...launchOptions, ...createLaunchOptions(appPort, apiPort) });
+      appServer.close();
     },
     { scope: 'worker' },
   ],
 
-  apiPort: [async ({}, provide) => provide(await getPort()), { scope: 'worker' }],
-
-  launchOptions: [
-    ({ appPort, apiPort }, provide) => provide(createLaunchOptions(appPort, apiPort)),
-    { scope: 'worker' },
-  ],
+  api: async ({ hasDemoData, server }, provide) => {
+    if (!hasDemoData) {
+      await truncateTables(server);
+    }
+    await provide(new Api(server));
+  },
 
   app: async ({ page }, provide) => {
     const pageErrors: Error[] = [];
@@ -37,16 +49,5 @@ const browserTest = baseTest.extend<{ app: App }, { appPort: number; apiPort: nu
   },
 });
 
-/** Each test has its own server and an empty database. */
-export const test = browserTest.extend<{ api: Api }>({
-  api: ({ apiPort }, provide) =>
-    runWithServer({ port: apiPort, hasDemoData: false }, (server) => provide(new Api(server))),
-});
-
-/** The tests of one worker share a server with the demo data, so they must not change that data. */
-export const demoTest = browserTest.extend<object, { api: Api }>({
-  api: [
-    ({ apiPort }, provide) => runWithServer({ port: apiPort, hasDemoData: true }, (server) => provide(new Api(server))),
-    { scope: 'worker' },
-  ],
-});
+/** The tests of one worker share the demo data, so they must not change it. */
+export const demoTest = test.extend({ hasDemoData: [true, { scope: 'worker' }] });

@@ -4,10 +4,12 @@ import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { findChromium } from './browser.js';
 import { APP_BUILD_DIRECTORY, MOBILE_DIRECTORY, SERVER_BUILD_DIRECTORY, SERVER_DIRECTORY } from './paths.js';
+import { setUpServerStorage } from './server-storage.js';
 
 const runCommand = promisify(execFile);
 
-export default async function setUpRun(): Promise<void> {
+/** Playwright calls the returned function after the run. */
+export default async function setUpRun(): Promise<() => Promise<void>> {
   // Reports a missing browser before the builds, and once rather than for each test.
   findChromium();
 
@@ -19,6 +21,8 @@ export default async function setUpRun(): Promise<void> {
 
   console.log('Building the dev entries of the app and the server…');
   await Promise.all([buildApp(), buildServer()]);
+
+  return setUpServerStorage();
 }
 
 async function buildApp(): Promise<void> {

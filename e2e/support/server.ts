@@ -1,12 +1,11 @@
 import { type ChildProcess, execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
-import { dropDatabase, getSiblingDatabaseUrl } from '../../server/dev/database-server.js';
+import { createPool } from '../../server/src/database/database.js';
 import { BROWSER_API_URL } from './browser.js';
 import { SERVER_BUILD_DIRECTORY, SERVER_DIRECTORY } from './paths.js';
+import { allocateServerStorage } from './server-storage.js';
 
 const READY_MESSAGE = `Mauka API: ${BROWSER_API_URL}`;
 /** Every account of a run shares one client IP address. */
@@ -17,13 +16,12 @@ export interface Server {
   databaseUrl: string;
 }
 
-/** Runs the server's dev entry on a new database and storage directory while `callback` runs, then removes all three. */
+/** Runs the server's dev entry on a new database and storage directory while `callback` runs. */
 export async function runWithServer(
   { port, hasDemoData }: { port: number; hasDemoData: boolean },
   callback: (server: Server) => Promise<void>,
 ): Promise<void> {
-  const databaseUrl = getSiblingDatabaseUrl(`e2e_${crypto.randomUUID().slice(0, 8)}`);
-  const storageDirectory = await mkdtemp(join(tmpdir(), 'mauka-e2e-'));
+  const { databaseUrl, storageDirectory } = await allocateServerStorage();
   const serverProcess = spawn(process.execPath, [join(SERVER_BUILD_DIRECTORY, 'dev/main.js')], {
     cwd: SERVER_DIRECTORY,
     stdio: ['ignore', 'pipe', 'inherit'],
@@ -47,8 +45,6 @@ export async function runWithServer(
   } finally {
     serverProcess.kill('SIGKILL');
     await exitEvent;
-    await rm(storageDirectory, { recursive: true });
-    await dropDatabase(databaseUrl);
   }
 }
 
@@ -59,6 +55,22 @@ function waitUntilReady(serverProcess: ChildProcess): Promise<void> {
       reject(new Error(`The server exited with code ${exitCode} during start-up`)),
     );
   });
+}
+
+export async function executeStatement({ databaseUrl }: Server, statement: string, values?: unknown[]): Promise<void> {
+  const pool = createPool(databaseUrl);
+  await pool.query(statement, values).finally(() => pool.end());
+}
+
+/** Keeps only the skill catalog, which the server inserts at start-up. */
+export async function truncateTables(server: Server): Promise<void> {
+  await executeStatement(
+    server,
+    `do $$ begin
+      execute (select 'truncate ' || string_agg(quote_ident(tablename), ', ')
+               from pg_tables where schemaname = current_schema and tablename <> 'skills');
+    end $$`,
+  );
 }
 
 export async function runCreateAdminCommand({ databaseUrl }: Server, email: string): Promise<void> {

@@ -77,19 +77,13 @@ test('a job link opens its job after sign-in', async ({ api, app, page }) => {
   await expect(app.getControl('Apply')).toBeEnabled();
 });
 
-test('the feed keeps its scroll position after going back from a job', async ({ api, app, page }) => {
+test('the feed keeps its scroll position after going back from a job', async ({ api, app }) => {
   const recruiter = await api.createRecruiter();
   await api.createJob({ title: 'Oldest Opening' }, recruiter);
   await Promise.all(Array.from({ length: 24 }, () => api.createJob({}, recruiter)));
   await app.openAs(await api.createSeeker());
   const lastCard = app.getControl(/^Oldest Opening/);
-  await app.getJobCards().first().hover();
-  await expect
-    .poll(async () => {
-      await page.mouse.wheel(0, 5_000);
-      return lastCard.isVisible();
-    })
-    .toBe(true);
+  await app.scrollListUntilVisible(lastCard);
 
   await lastCard.tap();
   await app.tapControls('Back');

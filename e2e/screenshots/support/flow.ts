@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 import type { Api } from '../../support/api.js';
 import type { App } from '../../support/app.js';
-import type { demoTest, test } from '../../support/fixtures.js';
+import type { test } from '../../support/fixtures.js';
+import { prepareSchemeSwitching } from './capture.js';
 
 export interface FlowContext {
   api: Api;
@@ -14,9 +15,12 @@ export interface FlowContext {
 export type Step = (context: FlowContext) => Promise<unknown>;
 
 /** Declares one test for each row of `flows`. */
-export function declareFlows(declareTest: typeof test | typeof demoTest, flows: Record<string, Step[]>): void {
+export function declareFlows(declareTest: typeof test, flows: Record<string, Step[]>): void {
   for (const [flowName, steps] of Object.entries(flows)) {
-    declareTest(flowName, ({ api, app, page }) => combineSteps(...steps)({ api, app, page, flowName }));
+    declareTest(flowName, async ({ api, app, page }) => {
+      await prepareSchemeSwitching(page);
+      await combineSteps(...steps)({ api, app, page, flowName });
+    });
   }
 }
 

@@ -20,16 +20,13 @@ export function fillField(label: string, text: string): Step {
   return ({ app }) => app.getField(label).fill(text);
 }
 
-export function scrollToText(text: string | RegExp): Step {
-  return ({ app }) => app.getText(text).last().scrollIntoViewIfNeeded();
-}
-
 /** Captures the page once it shows `expectedText` and no skeleton. */
-export function captureState(stateName: string, expectedText: string | RegExp): Step {
+export function captureState(stateName: string, expectedText: string | RegExp, { scrollsToText = false } = {}): Step {
   return async ({ app, page, flowName }) => {
-    await expect(app.getText(expectedText).first()).toBeVisible();
+    const textLocator = app.getText(expectedText).first();
+    await expect(textLocator).toBeVisible();
     await expect(app.getLoadingIndicator()).toHaveCount(0);
-    await captureVariants(page, `${flowName}--${stateName}`);
+    await captureVariants(page, `${flowName}--${stateName}`, scrollsToText ? textLocator : undefined);
   };
 }
 
