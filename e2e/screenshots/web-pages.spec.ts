@@ -24,6 +24,12 @@ const startDigest: Step = ({ api }) =>
     { _cron: { ts: new Date() } },
   ]);
 
+/** The page's content security policy would upgrade the browser's own request to HTTPS, which the dev entry lacks. */
+const submitUnsubscribeForm: Step = async ({ api, page }) => {
+  const response = await api.sendRequest('POST', new URL(page.url()).pathname);
+  await page.setContent(await response.text());
+};
+
 declareFlows(test, {
   mail: [
     async ({ api }) => (await api.createSeeker()).fetchJson('POST', '/alerts', { keyword: 'Java' }),
@@ -40,7 +46,7 @@ declareFlows(test, {
     captureState('instant-alert', 'Platform Engineer'),
     tapControls(/unsubscribe/i),
     captureState('unsubscribe', /\?$/),
-    ({ page }) => page.getByRole('button').tap(),
+    submitUnsubscribeForm,
     captureState('unsubscribed', /unsubscribed|are off/i),
   ],
   'public-job': [
