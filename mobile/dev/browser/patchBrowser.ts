@@ -1,6 +1,12 @@
 import { Linking, TextInput } from 'react-native';
 import { overlaySnackbar } from '../overlays/SnackbarOverlay';
 
+const STYLE_SHEET = `
+  /* Text fields draw their own focus border. */
+  input, textarea { outline: none; }
+  /* A screen below the top of the stack keeps its layout, so that its list keeps its scroll position. */
+  [aria-hidden="true"][style*="display: none"] { display: flex !important; visibility: hidden; }`;
+
 /** Supplies what the app uses of React Native and react-native-web lacks. */
 export function patchBrowser(): void {
   Object.assign(TextInput.State, { currentlyFocusedInput: () => null });
@@ -17,6 +23,5 @@ export function patchBrowser(): void {
     });
   }
 
-  // Text fields draw their own focus border.
-  document.head.insertAdjacentHTML('beforeend', '<style>input, textarea { outline: none; }</style>');
+  document.head.insertAdjacentHTML('beforeend', `<style>${STYLE_SHEET}</style>`);
 }
