@@ -1,6 +1,7 @@
 /** Every method is a mock. Confirmations are accepted, pickers are cancelled, and pushes are allowed. */
 export function createFakeServices() {
   let storedToken = null;
+  let snackbarMessage;
 
   return {
     apiUrl: 'https://api.mauka.example',
@@ -30,7 +31,15 @@ export function createFakeServices() {
       onReceive: jest.fn(() => jest.fn()),
     },
     sharing: { shareText: jest.fn(), shareFile: jest.fn(), openFile: jest.fn(), deleteFiles: jest.fn() },
-    snackbar: { showMessage: jest.fn() },
+    snackbar: {
+      showMessage: jest.fn((message) => void (snackbarMessage = message)),
+      dismissAction: jest.fn(() => {
+        if (snackbarMessage?.action) {
+          snackbarMessage = undefined;
+        }
+      }),
+      getMessage: jest.fn(() => snackbarMessage),
+    },
     tokenStorage: {
       getToken: jest.fn(async () => storedToken),
       setToken: jest.fn(async (token) => void (storedToken = token)),

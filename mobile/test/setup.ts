@@ -1,6 +1,6 @@
+import { format } from 'node:util';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure } from '@testing-library/react-native';
-import { format } from 'node:util';
 
 // Timers are fake, so a wait costs no real time and a slow machine cannot fail a test.
 jest.useFakeTimers();

@@ -1,11 +1,19 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import axios from 'axios';
 import MockAdapter from 'axios-mock-adapter';
-import { AppState, RefreshControl } from 'react-native';
+import { AppState } from 'react-native';
 import { App } from '../src/App';
 import { writeAccountValue } from '../src/lib/accountStorage';
 import { createFakeServices } from './fakeServices';
-import { createApplicationPage, createCompany, createPage, createProfile, createUser } from './fixtures';
+import {
+  createApplicationPage,
+  createCompany,
+  createMembership,
+  createPage,
+  createProfile,
+  createUser,
+  NOTIFICATION_SETTINGS,
+} from './fixtures';
 
 /** Longer than the app's debounces, its one retry and the throttle of the offline cache. */
 const SETTLE_DURATION_MS = 2_000;
@@ -24,7 +32,8 @@ beforeEach(() => {
   api.onGet('/saved-jobs').reply(200, createPage([], { totalCount: 0 }));
   api.onGet('/notifications').reply(200, createPage([], { unreadCount: 0 }));
   api.onGet('/skills').reply(200, createPage([], { exactMatch: null }));
-  api.onGet('/membership').reply(200, { status: 'none', startAt: null, expiresAt: null, storeReceiptId: null });
+  api.onGet('/membership').reply(200, createMembership('none', null));
+  api.onGet('/account/notification-settings').reply(200, NOTIFICATION_SETTINGS);
   api.onGet('/company').reply(200, createCompany());
   api.onGet('/company/jobs').reply(200, createPage([], { statusCounts: { open: 0, draft: 0, closed: 0 } }));
   api.onPut('/devices').reply(204);
@@ -45,6 +54,12 @@ export async function renderApp() {
   await advanceTime(0);
 }
 
+export async function restartApp() {
+  await advanceTime();
+  screen.unmount();
+  await renderApp();
+}
+
 /** Runs the timers and requests that fall due. Use it before asserting that something did not happen. */
 export async function advanceTime(durationMs = SETTLE_DURATION_MS) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
@@ -63,27 +78,6 @@ export async function returnToForeground() {
   await advanceTime(0);
 }
 
-/** Pulls the list of the screen that was mounted last. */
-export async function pullToRefresh() {
-  await act(async () => void fireEvent(screen.UNSAFE_getAllByType(RefreshControl).at(-1), 'refresh'));
-  await advanceTime(0);
-}
-
-export async function pressControl(name, role = 'button') {
-  const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
-}
-
-export async function enterText(label, text) {
-  const input = await screen.findByLabelText(label);
-  await act(async () => fireEvent.changeText(input, text));
-}
-
-/** Returns the parsed JSON bodies of the requests to one route. */
-export function getRequestBodies(method, url) {
-  return api.history[method].filter((request) => request.url === url).map(({ data }) => data && JSON.parse(data));
-}
-
 export function getLastSnackbar() {
-  return services.snackbar.showMessage.mock.lastCall?.[0];
+  return services.snackbar.getMessage();
 }

@@ -9,11 +9,16 @@ import { createOverlayStore } from './overlayStore';
 const TEXT_DURATION_MS = 3_500;
 const ACTION_DURATION_MS = 8_000;
 
-const { setContent, useContent } = createOverlayStore<SnackbarMessage>();
+const { setContent, getContent, useContent } = createOverlayStore<SnackbarMessage>();
 
 /** Stands in for react-native-snackbar, which neither Expo Go nor a browser has. */
 export const overlaySnackbar: Snackbar = {
   showMessage: (message) => setContent(message, message.action ? ACTION_DURATION_MS : TEXT_DURATION_MS),
+  dismissAction() {
+    if (getContent()?.action) {
+      setContent(null);
+    }
+  },
 };
 
 export function SnackbarOverlay(): React.JSX.Element | null {

@@ -3,6 +3,7 @@ import { useSyncExternalStore } from 'react';
 interface OverlayStore<Content> {
   /** Null hides the overlay. With `durationMs`, it hides by itself. */
   setContent: (content: Content | null, durationMs?: number) => void;
+  getContent: () => Content | null;
   useContent: () => Content | null;
 }
 
@@ -24,5 +25,7 @@ export function createOverlayStore<Content>(): OverlayStore<Content> {
     listeners.forEach((listener) => listener());
   }
 
-  return { setContent, useContent: () => useSyncExternalStore(addListener, () => currentContent) };
+  const getContent = (): Content | null => currentContent;
+
+  return { setContent, getContent, useContent: () => useSyncExternalStore(addListener, getContent) };
 }

@@ -1,4 +1,4 @@
-import { AxiosError } from 'axios';
+import { AxiosError, HttpStatusCode } from 'axios';
 import { z } from 'zod';
 
 const MIN_SERVER_ERROR_STATUS = 500;
@@ -42,4 +42,9 @@ export function hasStatus(error: unknown, ...statuses: number[]): boolean {
 /** Keeps the technical text of any other error off the screen. */
 export function getErrorMessage(error: unknown): string {
   return error instanceof ApiError ? error.message : 'Something went wrong.';
+}
+
+/** True when the server says that the resource is gone or forbidden, in which case a cached copy is not shown. */
+export function isResourceUnavailable(error: Error | null): boolean {
+  return hasStatus(error, HttpStatusCode.NotFound, HttpStatusCode.Forbidden);
 }

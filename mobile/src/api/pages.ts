@@ -13,9 +13,6 @@ export function getItems<Item>(data: PagedData<Item> | undefined): Item[] {
   return data?.pages.flatMap(({ items }) => items) ?? [];
 }
 
-export function mapItems<Item>(
-  data: PagedData<Item> | undefined,
-  mapItem: (item: Item) => Item,
-): PagedData<Item> | undefined {
-  return data && { ...data, pages: data.pages.map((page) => ({ ...page, items: page.items.map(mapItem) })) };
+export function mapItems<Item>(data: PagedData<Item>, mapItem: (item: Item) => Item): PagedData<Item> {
+  return { ...data, pages: data.pages.map((page) => ({ ...page, items: page.items.map(mapItem) })) };
 }

@@ -8,14 +8,14 @@ import { useApi, useSession } from '../context/SessionContext';
 
 export function useSendCode(): UseMutationResult<unknown, Error, SendCodeRequest> {
   const api = useApi();
-  return useMutation({ mutationFn: (request) => api.post('/auth/code', request), meta: { inlineErrors: 'all' } });
+  return useMutation({ mutationFn: (request) => api.post('/auth/code', request), meta: { isErrorHandled: true } });
 }
 
 export function useVerifyCode(): UseMutationResult<void, Error, VerifyCodeRequest> {
   const { api, saveSession } = useSession();
   return useMutation({
     mutationFn: async (request) => saveSession((await api.post<SignInResult>('/auth/verify', request)).data),
-    meta: { inlineErrors: 'all' },
+    meta: { isErrorHandled: true },
   });
 }
 

@@ -7,6 +7,7 @@ import {
 } from '@tanstack/react-query';
 import type { Alert, AlertList, SaveAlertRequest } from '../api/generated';
 import { useApi } from '../context/SessionContext';
+import { updateQueries } from './client/queryCache';
 import { queryKeys } from './client/queryKeys';
 import { useApiQuery } from './client/useApiQuery';
 
@@ -27,6 +28,7 @@ export function useSaveAlert(): UseMutationResult<Alert, Error, SaveAlertRequest
           ? alerts.map((alert) => (alert.id === savedAlert.id ? savedAlert : alert))
           : [...alerts, savedAlert],
       ),
+    meta: { isErrorHandled: true },
   });
 }
 
@@ -40,8 +42,6 @@ export function useDeleteAlert(): UseMutationResult<unknown, Error, string> {
   });
 }
 
-async function updateCachedAlerts(queryClient: QueryClient, updateAlerts: (alerts: Alert[]) => Alert[]): Promise<void> {
-  // The response of a refresh that began before this change would undo it. A first load must still finish.
-  await queryClient.cancelQueries({ queryKey: queryKeys.alerts, predicate: ({ state }) => state.data !== undefined });
-  queryClient.setQueryData<AlertList>(queryKeys.alerts, (list) => list && { ...list, items: updateAlerts(list.items) });
+function updateCachedAlerts(queryClient: QueryClient, updateAlerts: (alerts: Alert[]) => Alert[]): void {
+  updateQueries<AlertList>(queryClient, queryKeys.alerts, (list) => ({ ...list, items: updateAlerts(list.items) }));
 }

@@ -24,7 +24,8 @@ import { mapItems, type PagedData, type PagedQuery } from '../api/pages';
 import { useServices } from '../context/ServicesContext';
 import { useApi } from '../context/SessionContext';
 import type { JobFilter } from '../lib/jobFilter';
-import { invalidateQueries, queryKeys } from './client/queryKeys';
+import { invalidateQueries, updateQueries } from './client/queryCache';
+import { queryKeys } from './client/queryKeys';
 import { usePagedQuery } from './client/useApiQuery';
 import { downloadResume } from './resume';
 
@@ -100,13 +101,13 @@ export function useChangeApplicantStatus(
     mutationFn: async (change) =>
       (await api.patch<ApplicationState>(`/applications/${applicationId}/status`, change)).data,
     async onSuccess(state) {
-      // A view request that is still running would answer with the previous status.
+      // A view request that is still running would write the previous status into the lists.
       await queryClient.cancelQueries({ queryKey });
-      queryClient.setQueryData<ApplicantDetail>(queryKey, (applicant) => applicant && { ...applicant, ...state });
+      updateQueries<ApplicantDetail>(queryClient, queryKey, (applicant) => ({ ...applicant, ...state }));
       updateListedApplicant(queryClient, state);
     },
     onError: (error) => isRefusal(error) && invalidateQueries(queryClient, queryKey),
-    meta: { inlineErrors: 'fields' },
+    meta: { isErrorHandled: true },
   });
 }
 
@@ -128,7 +129,7 @@ export function useChangeApplicantStatuses(): UseMutationResult<
       );
       invalidateQueries(queryClient, queryKeys.applicants, queryKeys.companyJobs);
     },
-    meta: { inlineErrors: 'fields' },
+    meta: { isErrorHandled: true },
   });
 }
 
@@ -175,8 +176,6 @@ function updateListedApplicant(queryClient: QueryClient, state: ApplicationState
 }
 
 function updateLists(queryClient: QueryClient, updateApplicant: (applicant: Applicant) => Applicant): void {
-  queryClient.setQueriesData<PagedData<Applicant>>({ queryKey: queryKeys.applicants }, (data) =>
-    mapItems(data, updateApplicant),
-  );
+  updateQueries<PagedData<Applicant>>(queryClient, queryKeys.applicants, (data) => mapItems(data, updateApplicant));
   markListsStale(queryClient);
 }

@@ -3,9 +3,10 @@ import { isRefusal } from '../api/apiError';
 import type { Application, ApplicationPage, ApplicationState, SaveNoteRequest } from '../api/generated';
 import type { PagedQuery } from '../api/pages';
 import { useApi } from '../context/SessionContext';
-import { invalidateQueries, queryKeys } from './client/queryKeys';
+import { getCachedItems, invalidateQueries } from './client/queryCache';
+import { queryKeys } from './client/queryKeys';
 import { useApiQuery, usePagedQuery } from './client/useApiQuery';
-import { getCachedItems, updateCachedApplication, updateCachedJob } from './jobCache';
+import { updateCachedApplication, updateCachedJob } from './jobCache';
 
 const POLL_INTERVAL_MS = 30_000;
 
@@ -89,6 +90,6 @@ export function useSaveNote(applicationId: string): UseMutationResult<Applicatio
   return useMutation({
     mutationFn: async (request) => (await api.put<Application>(`/applications/${applicationId}/note`, request)).data,
     onSuccess: ({ note }) => updateCachedApplication(queryClient, applicationId, { note }),
-    meta: { inlineErrors: 'fields' },
+    meta: { isErrorHandled: true },
   });
 }

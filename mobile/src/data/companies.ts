@@ -11,7 +11,8 @@ import { uploadFile } from '../api/fileTransfers';
 import type { Company, OwnedCompany, SaveCompanyRequest } from '../api/generated';
 import { useApi } from '../context/SessionContext';
 import type { PickedFile } from '../services/filePicker';
-import { invalidateQueries, queryKeys } from './client/queryKeys';
+import { invalidateQueries, updateQueries } from './client/queryCache';
+import { queryKeys } from './client/queryKeys';
 import { useApiQuery } from './client/useApiQuery';
 
 /** `logo` is a new file, null to remove the current one, or undefined to keep it. */
@@ -56,11 +57,11 @@ export function useSaveCompany(): UseMutationResult<void, Error, CompanyChanges>
         }
       } finally {
         // The fields are saved even when the logo fails.
-        queryClient.setQueryData(queryKeys.ownedCompany, company);
+        updateQueries(queryClient, queryKeys.ownedCompany, () => company);
         invalidateQueries(queryClient, queryKeys.companyJobs, queryKeys.jobPost);
       }
     },
-    meta: { inlineErrors: 'fields' },
+    meta: { isErrorHandled: true },
   });
 }
 

@@ -4,9 +4,9 @@ import { mapItems, type PagedData, type PagedQuery } from '../api/pages';
 import { useServices } from '../context/ServicesContext';
 import { useApi } from '../context/SessionContext';
 import { formatShareText } from '../lib/jobFormats';
-import { invalidateQueries, queryKeys } from './client/queryKeys';
+import { getCachedItems, invalidateQueries, updateQueries } from './client/queryCache';
+import { queryKeys } from './client/queryKeys';
 import { useApiQuery, usePagedQuery } from './client/useApiQuery';
-import { getCachedItems } from './jobCache';
 
 /** The fields that a recruiter's job has both in the list and in its detail. */
 export type OwnedJob = Omit<JobPost, 'createdAt'>;
@@ -38,12 +38,13 @@ export function useSaveJob(jobId: string | undefined): UseMutationResult<JobPost
     mutationFn: async (fields) =>
       (await (jobId ? api.patch<JobPost>(`/jobs/${jobId}`, fields) : api.post<JobPost>('/jobs', fields))).data,
     onSuccess(job) {
-      queryClient.setQueryData<OwnedJob>([...queryKeys.jobPost, job.id], job);
-      queryClient.setQueriesData<PagedData<CompanyJob>>({ queryKey: queryKeys.companyJobs }, (data) =>
+      updateQueries<OwnedJob>(queryClient, [...queryKeys.jobPost, job.id], () => job);
+      updateQueries<PagedData<CompanyJob>>(queryClient, queryKeys.companyJobs, (data) =>
         mapItems(data, (listedJob) => (listedJob.id === job.id ? { ...listedJob, ...job } : listedJob)),
       );
       invalidateQueries(queryClient, queryKeys.companyJobs, queryKeys.jobPost, queryKeys.applicants);
     },
+    meta: { isErrorHandled: true },
   });
 }
 

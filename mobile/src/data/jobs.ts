@@ -60,6 +60,6 @@ export function useReportJob(jobId: string): UseMutationResult<unknown, Error, R
   return useMutation({
     mutationFn: (report) => api.post(`/jobs/${jobId}/reports`, report),
     onSuccess: () => updateCachedJob(queryClient, jobId, { isReported: true }),
-    meta: { inlineErrors: 'fields' },
+    meta: { isErrorHandled: true },
   });
 }

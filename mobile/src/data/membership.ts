@@ -14,6 +14,7 @@ import type { Membership } from '../api/generated';
 import { useServices } from '../context/ServicesContext';
 import { useApi } from '../context/SessionContext';
 import { deleteAccountValue, readAccountValue, writeAccountValue } from '../lib/accountStorage';
+import { updateQueries } from './client/queryCache';
 import { queryKeys } from './client/queryKeys';
 
 const ACTIVATION_RETRY_INTERVAL_MS = 30_000;
@@ -99,14 +100,11 @@ function useMembershipMutation(changeMembership: (api: AxiosInstance) => Promise
 /** Without `membership`, updates only `hasPendingReceipt`. */
 async function updateCachedMembership(queryClient: QueryClient, membership?: Membership): Promise<void> {
   const hasPendingReceipt = (await readPendingReceiptId()) !== null;
-  if (membership) {
-    // Returning from the store starts a refresh, whose older response must not replace this one.
-    await queryClient.cancelQueries({ queryKey: queryKeys.membership });
-  }
-  queryClient.setQueryData<MembershipState>(
-    queryKeys.membership,
-    (state) => state && { ...state, ...membership, hasPendingReceipt },
-  );
+  updateQueries<MembershipState>(queryClient, queryKeys.membership, (state) => ({
+    ...state,
+    ...membership,
+    hasPendingReceipt,
+  }));
 }
 
 async function fetchMembership(api: AxiosInstance): Promise<Membership> {

@@ -17,9 +17,9 @@ import type {
 } from '../api/generated';
 import type { PagedQuery } from '../api/pages';
 import { useApi } from '../context/SessionContext';
-import { invalidateQueries, queryKeys } from './client/queryKeys';
+import { getCachedItems, invalidateQueries, updateQueries } from './client/queryCache';
+import { queryKeys } from './client/queryKeys';
 import { useApiQuery, usePagedQuery } from './client/useApiQuery';
-import { getCachedItems } from './jobCache';
 
 export function useAdminCompanies(query: string): PagedQuery<AdminCompanyPage> {
   return usePagedQuery({
@@ -67,12 +67,11 @@ export function useModerateCompany(companyId: string): UseMutationResult<Company
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: async (changes) => (await api.patch<CompanyReview>(`/admin/companies/${companyId}`, changes)).data,
-    async onSuccess(review) {
-      const queryKey = [...queryKeys.adminCompany, companyId];
-      await queryClient.cancelQueries({ queryKey });
-      queryClient.setQueryData(queryKey, review);
+    onSuccess(review) {
+      updateQueries(queryClient, [...queryKeys.adminCompany, companyId], () => review);
       invalidateQueries(queryClient, queryKeys.adminCompanies, queryKeys.adminJobs, queryKeys.adminJob);
     },
+    meta: { isErrorHandled: true },
   });
 }
 
@@ -82,7 +81,7 @@ export function useModerateJob(jobId: string): UseMutationResult<JobReview, Erro
   return useMutation({
     mutationFn: async (decision) => (await api.patch<JobReview>(`/admin/jobs/${jobId}`, decision)).data,
     onSuccess: (review) => cacheJobReview(queryClient, review),
-    meta: { inlineErrors: 'fields' },
+    meta: { isErrorHandled: true },
   });
 }
 
@@ -104,9 +103,7 @@ function findPartialReview<Item extends { id: string }>(
   return item && { ...item, reports: [], actions: [] };
 }
 
-async function cacheJobReview(queryClient: QueryClient, review: JobReview): Promise<void> {
-  const queryKey = [...queryKeys.adminJob, review.id];
-  await queryClient.cancelQueries({ queryKey });
-  queryClient.setQueryData(queryKey, review);
+function cacheJobReview(queryClient: QueryClient, review: JobReview): void {
+  updateQueries(queryClient, [...queryKeys.adminJob, review.id], () => review);
   invalidateQueries(queryClient, queryKeys.adminJobs, queryKeys.adminCompanies, queryKeys.adminCompany);
 }

@@ -7,7 +7,8 @@ import type {
 } from '../api/generated';
 import type { PagedQuery } from '../api/pages';
 import { useApi } from '../context/SessionContext';
-import { invalidateQueries, queryKeys } from './client/queryKeys';
+import { invalidateQueries, updateQueries } from './client/queryCache';
+import { queryKeys } from './client/queryKeys';
 import { useApiQuery, usePagedQuery } from './client/useApiQuery';
 
 export function useNotifications(): PagedQuery<NotificationPage> {
@@ -29,7 +30,7 @@ export function useMarkNotificationsRead({ isSilent = false } = {}): UseMutation
   return useMutation({
     mutationFn: (request) => api.post('/notifications/read', request),
     onSuccess: () => invalidateQueries(queryClient, queryKeys.notifications),
-    meta: isSilent ? { inlineErrors: 'all' } : undefined,
+    meta: { isErrorHandled: isSilent },
   });
 }
 
@@ -47,9 +48,10 @@ export function useUpdateNotificationSettings(): UseMutationResult<unknown, Erro
   return useMutation({
     mutationFn: (changes) => api.put('/account/notification-settings', changes),
     onSuccess: (_response, changes) =>
-      queryClient.setQueryData<NotificationSettings>(
-        queryKeys.notificationSettings,
-        (settings) => settings && { ...settings, ...changes },
-      ),
+      updateQueries<NotificationSettings>(queryClient, queryKeys.notificationSettings, (settings) => ({
+        ...settings,
+        ...changes,
+      })),
+    meta: { isErrorHandled: true },
   });
 }

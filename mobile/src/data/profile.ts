@@ -10,7 +10,8 @@ import type { Profile, UpdateProfileRequest } from '../api/generated';
 import { useApi } from '../context/SessionContext';
 import { deleteAccountValue } from '../lib/accountStorage';
 import type { PickedFile } from '../services/filePicker';
-import { invalidateQueries, queryKeys } from './client/queryKeys';
+import { invalidateQueries, updateQueries } from './client/queryCache';
+import { queryKeys } from './client/queryKeys';
 import { useApiQuery } from './client/useApiQuery';
 
 export function useProfile(): UseQueryResult<Profile> {
@@ -21,17 +22,16 @@ export function useProfile(): UseQueryResult<Profile> {
   });
 }
 
-/** `getChanges` runs for each attempt, so that a retry includes the edits made since the failure. */
 export function useUpdateProfile(): UseMutationResult<
   Profile,
   Error,
-  { getChanges: () => UpdateProfileRequest; completesOnboarding?: boolean }
+  UpdateProfileRequest & { completesOnboarding?: boolean }
 > {
   const api = useApi();
   const queryClient = useQueryClient();
   return useMutation({
-    async mutationFn({ getChanges, completesOnboarding }) {
-      const { data: profile } = await api.put<Profile>('/profile', getChanges());
+    async mutationFn({ completesOnboarding, ...changes }) {
+      const { data: profile } = await api.put<Profile>('/profile', changes);
       return completesOnboarding ? (await api.post<Profile>('/profile/complete-onboarding')).data : profile;
     },
     onSuccess(profile, { completesOnboarding }) {
@@ -41,7 +41,7 @@ export function useUpdateProfile(): UseMutationResult<
       cacheProfile(queryClient, profile);
       invalidateQueries(queryClient, queryKeys.jobLists, queryKeys.job, queryKeys.applications);
     },
-    meta: { inlineErrors: 'fields' },
+    meta: { isErrorHandled: true },
   });
 }
 
@@ -57,8 +57,6 @@ export function useSetPhoto(): UseMutationResult<Profile, Error, PickedFile | nu
 }
 
 export function cacheProfile(queryClient: QueryClient, profile: Profile): void {
-  // Returning from a picker starts a refresh, whose older response must not replace this one.
-  void queryClient.cancelQueries({ queryKey: queryKeys.profile });
-  queryClient.setQueryData(queryKeys.profile, profile);
+  updateQueries(queryClient, queryKeys.profile, () => profile);
   invalidateQueries(queryClient, queryKeys.insights);
 }

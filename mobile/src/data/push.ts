@@ -5,7 +5,8 @@ import type { RegisterDeviceRequest } from '../api/generated';
 import { useServices } from '../context/ServicesContext';
 import { useApi } from '../context/SessionContext';
 import type { PushData, PushPermission, ReceivedPush } from '../services/pushGateway';
-import { invalidateQueries, queryKeys } from './client/queryKeys';
+import { invalidateQueries, updateQueries } from './client/queryCache';
+import { queryKeys } from './client/queryKeys';
 
 /** Read again whenever the app returns to the foreground, because the user can change it in Settings. */
 export function usePushPermission(): PushPermission | undefined {
@@ -27,11 +28,7 @@ export function useRequestPushPermission(): UseMutationResult<PushPermission, Er
       const permission = await pushGateway.getPermission();
       return permission === 'undetermined' ? pushGateway.requestPermission() : permission;
     },
-    async onSuccess(permission) {
-      // Closing the prompt starts a refresh, which can read the state from before the answer.
-      await queryClient.cancelQueries({ queryKey: queryKeys.pushPermission });
-      queryClient.setQueryData(queryKeys.pushPermission, permission);
-    },
+    onSuccess: (permission) => updateQueries(queryClient, queryKeys.pushPermission, () => permission),
   });
 }
 

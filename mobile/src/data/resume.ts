@@ -5,6 +5,7 @@ import { downloadBytes, uploadFile } from '../api/fileTransfers';
 import type { Profile, ResumeSkills } from '../api/generated';
 import { useServices } from '../context/ServicesContext';
 import { useApi } from '../context/SessionContext';
+import { MAX_RESUME_SIZE_BYTES } from '../lib/limits';
 import type { PickedFile } from '../services/filePicker';
 import type { DownloadedFile } from '../services/services';
 import { cacheProfile } from './profile';
@@ -17,9 +18,14 @@ export function useUploadResume(onProgress: (fraction: number) => void): UseMuta
   return useMutation({
     mutationKey: UPLOAD_MUTATION_KEY,
     onMutate: () => onProgress(0),
-    mutationFn: (file: PickedFile) => uploadFile<Profile>(api, '/profile/resume', file, onProgress),
+    async mutationFn(file: PickedFile) {
+      if ((file.sizeBytes ?? 0) > MAX_RESUME_SIZE_BYTES) {
+        throw new ApiError('The résumé must be a PDF of 5 MB or less.', 'refused');
+      }
+      return uploadFile<Profile>(api, '/profile/resume', file, onProgress);
+    },
     onSuccess: (profile) => cacheProfile(queryClient, profile),
-    meta: { inlineErrors: 'all' },
+    meta: { isErrorHandled: true },
   });
 }
 

@@ -1,7 +1,8 @@
-import { act, screen } from '@testing-library/react-native';
-import { createJob, createPage } from '../../test/fixtures';
-import { createDeferredReply, createJobs, TAB_ROLE } from '../../test/jobFixtures';
-import { advanceTime, api, getLastSnackbar, pressControl, pullToRefresh, renderSignedInApp } from '../../test/testApp';
+import { screen } from '@testing-library/react-native';
+import { createJob, createJobs, createPage } from '../../test/fixtures';
+import { openTab, pressControl, pressSnackbarAction, pullToRefresh } from '../../test/interactions';
+import { createDeferredReply } from '../../test/requests';
+import { advanceTime, api, renderSignedInApp } from '../../test/testApp';
 import * as cardHeadingModule from '../components/base/CardHeading';
 
 /** Every render of a card renders its heading. */
@@ -39,14 +40,20 @@ it('renders only the card of the saved job again', async () => {
   expect(new Set(cardHeadingSpy.mock.calls.map(([{ title }]) => title))).toEqual(new Set(['Job 1']));
 });
 
-it('rolls a failed save back, and saves on Retry', async () => {
+it('rolls a failed save back', async () => {
   await openHome();
   await pressControl('Save Job 1');
 
   await saveReply.sendResponse(500);
   expect(screen.getByLabelText('Save Job 1')).toBeOnTheScreen();
+});
 
-  await act(async () => getLastSnackbar().action.onPress());
+it('saves on Retry after a failure', async () => {
+  await openHome();
+  await pressControl('Save Job 1');
+  await saveReply.sendResponse(500);
+
+  await pressSnackbarAction();
   await saveReply.sendResponse(204);
   expect(screen.getByLabelText('Unsave Job 1')).toBeOnTheScreen();
 });
@@ -113,7 +120,7 @@ it('removes an unsaved job from the Saved list and unmarks it in the feed', asyn
   const job = createJob({ isSaved: true });
   api.onGet('/saved-jobs').reply(200, createPage([job], { totalCount: 1 }));
   await openHome([job]);
-  await pressControl('Applications', TAB_ROLE);
+  await openTab('Applications');
   await pressControl('Saved · 1', 'tab');
   api.onGet('/saved-jobs').reply(200, createPage([], { totalCount: 0 }));
 
@@ -130,7 +137,7 @@ it('marks a saved job that has closed', async () => {
   api.onGet('/saved-jobs').reply(200, createPage([createJob({ status: 'closed' })], { totalCount: 1 }));
   await openHome([]);
 
-  await pressControl('Applications', TAB_ROLE);
+  await openTab('Applications');
   await pressControl('Saved · 1', 'tab');
 
   expect(await screen.findByText('Closed')).toBeOnTheScreen();

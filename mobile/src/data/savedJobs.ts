@@ -3,7 +3,8 @@ import type { SavedJobPage } from '../api/generated';
 import type { PagedQuery } from '../api/pages';
 import { useApi } from '../context/SessionContext';
 import { playLightHaptic } from '../lib/haptics';
-import { invalidateQueries, queryKeys } from './client/queryKeys';
+import { invalidateQueries } from './client/queryCache';
+import { queryKeys } from './client/queryKeys';
 import { usePagedQuery } from './client/useApiQuery';
 import { updateCachedJob } from './jobCache';
 

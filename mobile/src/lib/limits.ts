@@ -1,4 +1,4 @@
-// The server enforces every limit. The app repeats those that a picker or a counter shows before anything is sent.
+// The server enforces every limit. The app repeats those that it shows or checks before anything is sent.
 
 export const MAX_SKILL_COUNT = 30;
 export const MAX_KEYWORD_LENGTH = 100;
@@ -8,3 +8,4 @@ export const MAX_EXPERIENCE_YEARS = 30;
 export const MAX_CAREER_YEARS = 50;
 export const MAX_SALARY_LPA = 999;
 export const MAX_BULK_CHANGE_COUNT = 100;
+export const MAX_RESUME_SIZE_BYTES = 5 * 1024 * 1024;

@@ -1,9 +1,9 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useIsRestoring } from '@tanstack/react-query';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { type ComponentType, useEffect } from 'react';
 import type { Role } from '../api/generated';
+import { SheetProvider } from '../components/screen/SheetProvider';
 import { useSession } from '../context/SessionContext';
 import { CodeScreen } from '../screens/auth/CodeScreen';
 import { RoleScreen } from '../screens/auth/RoleScreen';
@@ -39,7 +39,7 @@ export function RootNavigator(): React.JSX.Element | null {
   const SignedInContent = user?.role ? NAVIGATORS_BY_ROLE[user.role] : RoleScreen;
   return (
     <NavigationContainer theme={theme}>
-      <BottomSheetModalProvider>{user ? <SignedInContent /> : <SignInNavigator />}</BottomSheetModalProvider>
+      <SheetProvider>{user ? <SignedInContent /> : <SignInNavigator />}</SheetProvider>
     </NavigationContainer>
   );
 }

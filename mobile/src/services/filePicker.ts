@@ -1,6 +1,8 @@
 export interface PickedFile {
   name: string;
   uri: string;
+  /** Undefined when the picker does not report it. */
+  sizeBytes?: number;
   /** The value that this platform's `FormData` uploads as a file. */
   uploadPart: Blob | { uri: string; name: string; type: string };
 }

@@ -40,6 +40,8 @@ export interface SnackbarMessage {
 
 export interface Snackbar {
   showMessage(message: SnackbarMessage): void;
+  /** Hides the current message if it offers an action. */
+  dismissAction(): void;
 }
 
 export interface TokenStorage {

@@ -24,16 +24,4 @@ export function Section({ title, accessory, children }: SectionProps): React.JSX
   );
 }
 
-/** The large heading of a screen that has no title bar. */
-export function PageHeading({ title, subtitle }: { title: string; subtitle: string }): React.JSX.Element {
-  return (
-    <Column gap="xs">
-      <AppText variant="display" role="heading">
-        {title}
-      </AppText>
-      <AppText color="textSecondary">{subtitle}</AppText>
-    </Column>
-  );
-}
-
 const styles = StyleSheet.create({ section: { marginTop: spacing.xs } });

@@ -23,11 +23,12 @@ export function TextButton({ label, icon, color = 'primary', ...touchableProps }
 }
 
 const styles = StyleSheet.create({
-  // The negative margin lets the touch target overlap its surroundings, so that the button lays out as a line of text.
+  // The margin cancels the padding, so the button lays out as its text while its touch target is larger.
   button: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
+    paddingVertical: spacing.md,
     marginVertical: -spacing.md,
     maxWidth: '100%',
   },

@@ -1,9 +1,11 @@
 import type { UseMutationResult } from '@tanstack/react-query';
 import { type PropsWithChildren, useState } from 'react';
 import { isRefusal } from '../../api/apiError';
+import { useSubmit } from '../../data/client/useSubmit';
 import { AppText } from '../base/AppText';
 import { Button, type ButtonVariant } from '../base/Button';
 import { Sheet } from '../screen/Sheet';
+import { Fieldset } from './Fieldset';
 import { TextField } from './TextField';
 
 interface MessageSheetProps extends PropsWithChildren {
@@ -17,7 +19,7 @@ interface MessageSheetProps extends PropsWithChildren {
   submitLabel: string;
   submitVariant?: ButtonVariant;
   mutation: Pick<UseMutationResult, 'isPending' | 'error'>;
-  onSubmit: (text: string) => void;
+  onSubmit: (text: string) => Promise<unknown>;
   onClose: () => void;
 }
 
@@ -29,12 +31,15 @@ export function MessageSheet(props: MessageSheetProps): React.JSX.Element {
   const blankError = text.trim() === '' ? requiredMessage : undefined;
   const serverError = isRefusal(mutation.error) && mutation.error.fieldErrors ? mutation.error.message : undefined;
 
-  const submitText = (): void => {
-    setIsSubmitted(true);
-    if (!blankError) {
-      props.onSubmit(text);
-    }
-  };
+  const submitText = useSubmit(
+    async () => {
+      setIsSubmitted(true);
+      if (!blankError) {
+        await props.onSubmit(text);
+      }
+    },
+    { hasInlineFieldErrors: true },
+  );
 
   return (
     <Sheet
@@ -53,16 +58,18 @@ export function MessageSheet(props: MessageSheetProps): React.JSX.Element {
       }
     >
       <AppText color="textSecondary">{props.description}</AppText>
-      {props.children}
-      <TextField
-        multiline
-        label={props.label}
-        note={requiredMessage ? undefined : 'Optional'}
-        placeholder={props.placeholder}
-        value={text}
-        onChangeText={setText}
-        error={isSubmitted ? (blankError ?? serverError) : undefined}
-      />
+      <Fieldset isSaving={mutation.isPending}>
+        {props.children}
+        <TextField
+          multiline
+          label={props.label}
+          note={requiredMessage ? undefined : 'Optional'}
+          placeholder={props.placeholder}
+          value={text}
+          onChangeText={setText}
+          error={isSubmitted ? (blankError ?? serverError) : undefined}
+        />
+      </Fieldset>
     </Sheet>
   );
 }

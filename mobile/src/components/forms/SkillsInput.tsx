@@ -43,13 +43,13 @@ export function SkillsInput({
   const isFull = skills.length >= MAX_SKILL_COUNT;
 
   // A lookup resolves after later renders, and must change the list as it is by then.
-  const latest = useRef({ skills, onChangeSkills });
+  const latestPropsRef = useRef({ skills, onChangeSkills });
   useEffect(() => {
-    latest.current = { skills, onChangeSkills };
+    latestPropsRef.current = { skills, onChangeSkills };
   });
   const updateSkills = (nextSkills: string[]): void => {
-    latest.current.skills = deduplicateSkills(nextSkills);
-    latest.current.onChangeSkills(latest.current.skills);
+    latestPropsRef.current.skills = deduplicateSkills(nextSkills);
+    latestPropsRef.current.onChangeSkills(latestPropsRef.current.skills);
   };
 
   const addSkills = (spellings: string[]): void => {
@@ -61,7 +61,7 @@ export function SkillsInput({
 
     for (const spelling of without(acceptedSkills, ...skills, ...suggestions)) {
       void resolveSkillName(spelling).then((name) =>
-        updateSkills(latest.current.skills.map((skill) => (skill === spelling ? name : skill))),
+        updateSkills(latestPropsRef.current.skills.map((skill) => (skill === spelling ? name : skill))),
       );
     }
   };

@@ -6,15 +6,16 @@ import { formatExperienceRange, formatLocationSummary, formatSalaryRange, type L
 import { formatCount, joinFacts } from '../../lib/text';
 import { Caption } from '../base/AppText';
 import { Card } from '../base/Card';
+import { cardFooterStyles } from '../base/cardFooterStyles';
 import { CardHeading } from '../base/CardHeading';
 import { CompactFact, CompactFacts } from '../base/Fact';
 import { IconButton } from '../base/IconButton';
 import { Row } from '../base/Layout';
 import { ScoreRing } from '../base/Progress';
+import { SkillTags } from '../base/SkillTags';
 import { Tag } from '../base/Tag';
-import { cardFooterStyles } from './cardLayout';
-import { CompanyAvatar, PremiumTag } from './CompanyParts';
-import { SkillTags } from './SkillTags';
+import { CompanyAvatar } from '../companies/CompanyAvatar';
+import { PremiumTag } from '../companies/PremiumTag';
 
 interface JobCardProps {
   job: MatchedJob;

@@ -8,11 +8,11 @@ import { DOMAIN_LABELS } from '../../lib/options';
 import { formatCount, joinFacts } from '../../lib/text';
 import { AppText } from '../base/AppText';
 import { Fact } from '../base/Fact';
-import { Column, Row } from '../base/Layout';
+import { Column } from '../base/Layout';
 import { Section } from '../base/Section';
+import { SkillTags } from '../base/SkillTags';
 import { TextButton } from '../base/TextButton';
-import { CompanyAvatar, PremiumTag } from './CompanyParts';
-import { SkillTags } from './SkillTags';
+import { CompanyHeading } from '../companies/CompanyHeading';
 
 export type JobContent = Omit<Job, 'id' | 'companyId' | 'status'> & { company: Partial<Company> };
 
@@ -27,24 +27,15 @@ export function JobOverview({ job, matchedSkills = [], onOpenCompany, children }
   const { company } = job;
   return (
     <>
-      <Row gap="md">
-        <CompanyAvatar company={company} size={56} />
-        <Column gap="xs" isFlexible>
-          <AppText variant="header" role="heading">
-            {job.title}
+      <CompanyHeading company={company} title={job.title} logoSize={56}>
+        {onOpenCompany ? (
+          <TextButton role="link" label={company.name} onPress={onOpenCompany} />
+        ) : (
+          <AppText variant="label" color="textSecondary">
+            {company.name}
           </AppText>
-          <Row wraps>
-            {onOpenCompany ? (
-              <TextButton role="link" label={company.name} onPress={onOpenCompany} />
-            ) : (
-              <AppText variant="label" color="textSecondary">
-                {company.name}
-              </AppText>
-            )}
-            <PremiumTag company={company} />
-          </Row>
-        </Column>
-      </Row>
+        )}
+      </CompanyHeading>
       <Column gap="sm">
         <Fact icon="location-outline" text={formatLocations(job)} />
         <Fact icon="briefcase-outline" text={joinFacts(formatExperienceRange(job), DOMAIN_LABELS[job.domain])} />

@@ -1,10 +1,12 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { NavigationContainer } from '@react-navigation/native';
-import { render, screen } from '@testing-library/react-native';
+import { isHiddenFromAccessibility, render, screen } from '@testing-library/react-native';
+import { Text } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { advanceTime, pressControl, services } from '../../../test/testApp';
+import { pressControl } from '../../../test/interactions';
+import { advanceTime, services } from '../../../test/testApp';
 import { ServicesContext } from '../../context/ServicesContext';
 import { Sheet } from './Sheet';
+import { SheetProvider } from './SheetProvider';
 
 const onClose = jest.fn();
 
@@ -13,7 +15,10 @@ function Providers({ children }) {
     <GestureHandlerRootView>
       <ServicesContext value={services}>
         <NavigationContainer>
-          <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+          <SheetProvider>
+            <Text>Screen content</Text>
+            {children}
+          </SheetProvider>
         </NavigationContainer>
       </ServicesContext>
     </GestureHandlerRootView>
@@ -50,4 +55,19 @@ it('is replaced by the next sheet without calling onClose', async () => {
 
   expect(screen.getByRole('heading')).toHaveTextContent('Sort');
   expect(onClose).not.toHaveBeenCalled();
+});
+
+it('hides the screen behind it from screen readers', async () => {
+  await renderSheet();
+
+  expect(isHiddenFromAccessibility(screen.getByText('Screen content', { includeHiddenElements: true }))).toBe(true);
+});
+
+it('gives the screen back to screen readers when it closes', async () => {
+  await renderSheet();
+
+  screen.rerender(<></>);
+  await advanceTime();
+
+  expect(screen.getByText('Screen content')).toBeOnTheScreen();
 });

@@ -16,6 +16,7 @@ import { AppText } from '../base/AppText';
 import { IconButton } from '../base/IconButton';
 import { Column, Row } from '../base/Layout';
 import { ButtonBar } from './ActionBar';
+import { useSheetRegistration } from './SheetProvider';
 
 const TALL_SNAP_POINTS = ['88%'];
 
@@ -56,6 +57,7 @@ function PresentedSheet({
 
   const requestClose = (): void => (hasUnsavedText ? confirmAction(DISCARD_CONFIRMATION, onClose) : onClose());
   useAndroidBack(requestClose);
+  useSheetRegistration();
   useEffect(() => {
     const sheet = sheetRef.current;
     isMountedRef.current = true;

@@ -4,6 +4,7 @@ import { uniqBy } from 'es-toolkit';
 import { type ReactElement, type ReactNode, useMemo, useRef } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { isResourceUnavailable } from '../../api/apiError';
 import { getItems, type Page, type PagedQuery } from '../../api/pages';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
@@ -12,7 +13,7 @@ import { Caption } from '../base/AppText';
 import { Column, Row } from '../base/Layout';
 import { TextButton } from '../base/TextButton';
 import { ScrollContent } from '../screen/ScrollContent';
-import { isResourceUnavailable, QueryFallback } from './QueryFallback';
+import { QueryFallback } from './QueryFallback';
 import { ListSkeleton } from './Skeleton';
 
 /** By default FlashList keeps the visible rows in place, which would hide new rows above the top of the list. */

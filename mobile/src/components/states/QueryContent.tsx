@@ -1,8 +1,9 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
+import { isResourceUnavailable } from '../../api/apiError';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { ScrollContent } from '../screen/ScrollContent';
-import { isResourceUnavailable, QueryFallback } from './QueryFallback';
+import { QueryFallback } from './QueryFallback';
 import { DetailSkeleton } from './Skeleton';
 
 interface QueryContentProps<Data> {

@@ -1,7 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { HttpStatusCode } from 'axios';
 import type { ReactNode } from 'react';
-import { getErrorMessage, hasStatus } from '../../api/apiError';
+import { getErrorMessage, isResourceUnavailable } from '../../api/apiError';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { Button } from '../base/Button';
@@ -10,11 +9,6 @@ import { EmptyState } from './EmptyState';
 interface QueryFallbackProps {
   query: Pick<UseQueryResult, 'error' | 'isFetching' | 'refetch'>;
   skeleton: ReactNode;
-}
-
-/** True when the server says that the resource is gone or forbidden, in which case a cached copy is not shown. */
-export function isResourceUnavailable(error: Error | null): boolean {
-  return hasStatus(error, HttpStatusCode.NotFound, HttpStatusCode.Forbidden);
 }
 
 /** Fills the place of a query that has nothing to show: because it is unavailable, offline, failed or loading. */

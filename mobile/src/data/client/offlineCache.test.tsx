@@ -1,18 +1,17 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen } from '@testing-library/react-native';
 import { addDays } from 'date-fns/addDays';
-import { createApplication, createApplicationPage, createJob, createPage, createProfile } from '../../../test/fixtures';
-import { createDeferredReply, createJobs, getRequestParams, TAB_ROLE } from '../../../test/jobFixtures';
 import {
-  advanceTime,
-  api,
-  getLastSnackbar,
-  pressControl,
-  pullToRefresh,
-  renderSignedInApp,
-  services,
-  setOnline,
-} from '../../../test/testApp';
+  createApplication,
+  createApplicationPage,
+  createJob,
+  createJobs,
+  createPage,
+  createProfile,
+} from '../../../test/fixtures';
+import { openTab, pressControl, pullToRefresh } from '../../../test/interactions';
+import { createDeferredReply, getRequestParams } from '../../../test/requests';
+import { advanceTime, api, getLastSnackbar, renderSignedInApp, services, setOnline } from '../../../test/testApp';
 import { APP_VERSION } from '../../lib/appVersion';
 
 /** Runs the app once, so that it stores what it has loaded. */
@@ -87,7 +86,7 @@ describe('an offline start', () => {
     await populateCache();
     await startOffline();
 
-    await pressControl('Applications', TAB_ROLE);
+    await openTab('Applications');
     await pressControl('Saved · 1', 'tab');
     await pressControl('Job 2');
 
@@ -101,7 +100,7 @@ describe('an offline start', () => {
     await populateCache();
     await startOffline();
 
-    await pressControl('Applications', TAB_ROLE);
+    await openTab('Applications');
     await pressControl('Platform Engineer');
 
     expect(await screen.findByText('4 Jan, 9:12 am')).toBeOnTheScreen();

@@ -1,7 +1,8 @@
 import { MutationCache, onlineManager, QueryCache, QueryClient, type QueryFilters } from '@tanstack/react-query';
 import { noop } from 'es-toolkit';
-import { ApiError, getErrorMessage, isRefusal } from '../../api/apiError';
+import { ApiError } from '../../api/apiError';
 import type { Snackbar } from '../../services/services';
+import { createFailureMessage } from './failureMessage';
 
 const STALE_TIME_MS = 30_000;
 
@@ -13,8 +14,8 @@ declare module '@tanstack/react-query' {
       isAvailableOffline?: boolean;
     };
     mutationMeta: {
-      /** The errors that the screen shows itself instead of the snackbar. */
-      inlineErrors?: 'all' | 'fields';
+      /** The caller reports a failure itself, on its screen or through `useSubmit`. */
+      isErrorHandled?: boolean;
     };
   }
 }
@@ -26,14 +27,8 @@ const FAILED_REFRESHES: QueryFilters = {
     meta?.subject !== undefined && state.status === 'error' && state.data !== undefined && !state.fetchMeta?.fetchMore,
 };
 
-/** Every failure is reported here: a refusal shows the server's message, and anything else offers Retry. */
+/** Reports failed refreshes and mutations in the snackbar. */
 export function createQueryClient(snackbar: Snackbar): QueryClient {
-  const showFailure = (error: Error, text: string, retry: () => Promise<unknown>): void => {
-    // A failed retry comes back through the cache's `onError`.
-    const action = { label: 'Retry', onPress: () => void retry().catch(noop) };
-    snackbar.showMessage(isRefusal(error) ? { text: error.message } : { text, action });
-  };
-
   const queryClient: QueryClient = new QueryClient({
     defaultOptions: {
       queries: {
@@ -54,15 +49,18 @@ export function createQueryClient(snackbar: Snackbar): QueryClient {
         // Each message replaces the one before it, so it speaks for every failed refresh and retries them all.
         const hasOneSubject = failedQueries.every(({ meta }) => meta?.subject === query.meta?.subject);
         const text = hasOneSubject ? `Couldn't refresh ${query.meta?.subject}.` : "Couldn't refresh.";
-        showFailure(error, text, () => queryClient.refetchQueries(FAILED_REFRESHES));
+        snackbar.showMessage(
+          createFailureMessage(error, () => void queryClient.refetchQueries(FAILED_REFRESHES), text),
+        );
       },
     }),
     mutationCache: new MutationCache({
+      // An earlier failure's Retry could repeat or undo the write that is starting.
+      onMutate: () => snackbar.dismissAction(),
       onError(error, variables, _onMutateResult, mutation) {
-        const inlineErrors = mutation.meta?.inlineErrors;
-        const isInline = inlineErrors === 'all' || (inlineErrors === 'fields' && isRefusal(error) && error.fieldErrors);
-        if (!isInline) {
-          showFailure(error, getErrorMessage(error), () => mutation.execute(variables));
+        if (!mutation.meta?.isErrorHandled) {
+          // A failed retry comes back to this handler.
+          snackbar.showMessage(createFailureMessage(error, () => void mutation.execute(variables).catch(noop)));
         }
       },
     }),

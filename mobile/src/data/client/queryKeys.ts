@@ -1,5 +1,3 @@
-import type { QueryClient, QueryKey } from '@tanstack/react-query';
-
 /** The prefix of each resource's keys. A query appends its id or parameters. */
 export const queryKeys = {
   adminCompanies: ['admin', 'companies'],
@@ -32,9 +30,3 @@ export const queryKeys = {
   recentSearches: ['recentSearches'],
   skills: ['skills'],
 };
-
-export function invalidateQueries(queryClient: QueryClient, ...keyPrefixes: QueryKey[]): void {
-  for (const queryKey of keyPrefixes) {
-    void queryClient.invalidateQueries({ queryKey });
-  }
-}

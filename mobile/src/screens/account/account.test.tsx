@@ -1,16 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
-import { createDeferredReply, openTab } from '../../../test/accountFixtures';
 import { createUser } from '../../../test/fixtures';
-import {
-  advanceTime,
-  api,
-  enterText,
-  getLastSnackbar,
-  pressControl,
-  renderSignedInApp,
-  services,
-} from '../../../test/testApp';
+import { enterText, openTab, pressControl } from '../../../test/interactions';
+import { createDeferredReply } from '../../../test/requests';
+import { advanceTime, api, getLastSnackbar, renderSignedInApp, services } from '../../../test/testApp';
 
 async function runAccountAction(title) {
   await renderSignedInApp();
@@ -67,7 +60,7 @@ describe('the session', () => {
 
   it('survives a late 401 for the previous session', async () => {
     const exportRequest = createDeferredReply();
-    api.onGet('/account/export').reply(exportRequest.reply);
+    api.onGet('/account/export').reply(exportRequest.handleRequest);
     api.onPost('/auth/code').reply(204);
     api.onPost('/auth/verify').reply(200, { token: 'second-token', user: createUser({ id: 'user-2' }) });
     await runAccountAction('Export my data');

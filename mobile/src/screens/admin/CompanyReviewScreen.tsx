@@ -2,13 +2,14 @@ import type { CompanyReview } from '../../api/generated';
 import { Menu, MenuButton, MenuRow } from '../../components/base/Menu';
 import { Notice } from '../../components/base/Notice';
 import { Section } from '../../components/base/Section';
+import { CompanyOverview } from '../../components/companies/CompanyOverview';
 import { Toggle } from '../../components/forms/Toggle';
-import { CompanyOverview } from '../../components/jobs/CompanyOverview';
 import { BackHeader } from '../../components/screen/Header';
 import { Screen } from '../../components/screen/Screen';
 import { EmptyState } from '../../components/states/EmptyState';
 import { PagedList } from '../../components/states/PagedList';
 import { DetailFallback } from '../../components/states/QueryContent';
+import { useSubmit } from '../../data/client/useSubmit';
 import { useAdminJobs, useCompanyReview, useModerateCompany } from '../../data/moderation';
 import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
@@ -80,7 +81,8 @@ export function CompanyReviewScreen({ navigation, route }: ScreenProps<'CompanyR
 }
 
 function CompanyDecisions({ company }: { company: CompanyReview }): React.JSX.Element {
-  const { mutate: moderateCompany, isPending, variables } = useModerateCompany(company.id);
+  const { mutateAsync, isPending, variables } = useModerateCompany(company.id);
+  const moderateCompany = useSubmit(mutateAsync);
   const confirmAction = useConfirmedAction();
   const openUrl = useOpenUrl();
   const { ownerEmail } = company;
@@ -88,9 +90,6 @@ function CompanyDecisions({ company }: { company: CompanyReview }): React.JSX.El
   const suspensionProps = { offlineMessage: OFFLINE_MESSAGE, isBusy: pendingChanges.suspended !== undefined };
 
   const changePremium = (premium: boolean): void => {
-    if (isPending) {
-      return;
-    }
     if (premium) {
       moderateCompany({ premium });
     } else {

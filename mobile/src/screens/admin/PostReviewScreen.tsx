@@ -4,11 +4,13 @@ import type { JobReview } from '../../api/generated';
 import { Button } from '../../components/base/Button';
 import { MessageSheet } from '../../components/forms/MessageSheet';
 import { JobOverview } from '../../components/jobs/JobOverview';
-import { JobStatusTag, RemovalNotice } from '../../components/jobs/JobStatus';
+import { JobStatusTag } from '../../components/jobs/JobStatusTag';
+import { RemovalNotice } from '../../components/jobs/RemovalNotice';
 import { ActionBar } from '../../components/screen/ActionBar';
 import { BackHeader } from '../../components/screen/Header';
 import { Screen } from '../../components/screen/Screen';
 import { QueryContent } from '../../components/states/QueryContent';
+import { useSubmit } from '../../data/client/useSubmit';
 import { useDismissReports, useJobReview, useModerateJob } from '../../data/moderation';
 import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import type { ScreenProps } from '../../navigation/routes';
@@ -60,6 +62,7 @@ function PostDecisionBar({ job }: { job: JobReview }): React.JSX.Element {
   const [isRemovalSheetOpen, setIsRemovalSheetOpen] = useState(false);
   const areReportsLoaded = job.reports.length > 0;
   const closeRemovalSheet = (): void => setIsRemovalSheetOpen(false);
+  const restorePost = useSubmit(() => moderateJob.mutateAsync({ removed: false }));
 
   return (
     <ActionBar>
@@ -80,7 +83,7 @@ function PostDecisionBar({ job }: { job: JobReview }): React.JSX.Element {
           offlineLabel="Connect to restore"
           isBusy={moderateJob.isPending}
           isFlexible
-          onPress={() => confirmAction(RESTORE_CONFIRMATION, () => moderateJob.mutate({ removed: false }))}
+          onPress={() => confirmAction(RESTORE_CONFIRMATION, restorePost)}
         />
       ) : (
         <Button
@@ -101,7 +104,7 @@ function PostDecisionBar({ job }: { job: JobReview }): React.JSX.Element {
           submitLabel="Remove post"
           submitVariant="destructive"
           mutation={moderateJob}
-          onSubmit={(reason) => moderateJob.mutate({ removed: true, reason }, { onSuccess: closeRemovalSheet })}
+          onSubmit={(reason) => moderateJob.mutateAsync({ removed: true, reason }, { onSuccess: closeRemovalSheet })}
           onClose={closeRemovalSheet}
         />
       )}

@@ -1,17 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
 import { createCompany, createJob, createPage, TIMESTAMP } from '../../../test/fixtures';
-import { createPendingReply } from '../../../test/recruiterFixtures';
-import {
-  advanceTime,
-  api,
-  enterText,
-  getRequestBodies,
-  pressControl,
-  pullToRefresh,
-  renderSignedInApp,
-  services,
-} from '../../../test/testApp';
+import { enterText, openTab, pressControl, pullToRefresh } from '../../../test/interactions';
+import { createDeferredReply, getRequestBodies } from '../../../test/requests';
+import { advanceTime, api, renderSignedInApp, services } from '../../../test/testApp';
 
 const COMPANY_URL = '/admin/companies/company-1';
 const JOB_URL = '/admin/jobs/job-1';
@@ -59,7 +50,7 @@ async function openCompanyReview() {
 
 async function openPostReview() {
   await renderSignedInApp({ role: 'admin' });
-  await pressControl('Posts', Platform.OS === 'ios' ? 'button' : 'tab');
+  await openTab('Posts');
   await pressControl('Platform Engineer');
   await advanceTime();
 }
@@ -83,7 +74,7 @@ describe('companies', () => {
   });
 
   it('get one premium request after a double tap', async () => {
-    api.onPatch(COMPANY_URL).reply(createPendingReply);
+    api.onPatch(COMPANY_URL).reply(createDeferredReply().handleRequest);
     await openCompanyReview();
 
     await pressControl('Premium employer', 'switch');
@@ -186,7 +177,7 @@ describe('a post', () => {
   });
 
   it('cannot have its reports dismissed before they have loaded', async () => {
-    api.onGet(JOB_URL).reply(createPendingReply);
+    api.onGet(JOB_URL).reply(createDeferredReply().handleRequest);
 
     await openPostReview();
 

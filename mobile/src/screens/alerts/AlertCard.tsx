@@ -7,12 +7,14 @@ import { Row } from '../../components/base/Layout';
 import { TextButton } from '../../components/base/TextButton';
 import { Toggle } from '../../components/forms/Toggle';
 import { useSaveAlert } from '../../data/alerts';
+import { useSubmit } from '../../data/client/useSubmit';
 import { describeJobFilter, toJobFilter } from '../../lib/jobFilter';
 import { ALERT_CHANNEL_LABELS } from '../../lib/labels';
 
 export function AlertCard({ alert }: { alert: Alert }): React.JSX.Element {
   const navigation = useNavigation();
   const saveAlert = useSaveAlert();
+  const setActive = useSubmit((active: boolean) => saveAlert.mutateAsync({ id: alert.id, active }));
   const { title, summary } = describeJobFilter(alert);
   const isActive = (saveAlert.isPending ? saveAlert.variables.active : undefined) ?? alert.active;
 
@@ -23,7 +25,7 @@ export function AlertCard({ alert }: { alert: Alert }): React.JSX.Element {
           label={`${title} alert`}
           value={isActive}
           offlineMessage="Connect to change this alert"
-          onChange={(active) => saveAlert.mutate({ id: alert.id, active })}
+          onChange={setActive}
         />
       </CardHeading>
       <Row gap="md">

@@ -5,14 +5,17 @@ import { Button } from '../../components/base/Button';
 import { ChipGroup } from '../../components/base/Chip';
 import { RadioChips } from '../../components/forms/ChoiceChips';
 import { Field } from '../../components/forms/Field';
+import { Fieldset } from '../../components/forms/Fieldset';
 import { TextField } from '../../components/forms/TextField';
 import { JobFilterFields } from '../../components/jobs/JobFilterFields';
+import { PushPermissionNotice } from '../../components/notifications/PushPermissionNotice';
 import { ActionBar } from '../../components/screen/ActionBar';
 import { BackHeader } from '../../components/screen/Header';
 import { Screen } from '../../components/screen/Screen';
 import { ScrollContent } from '../../components/screen/ScrollContent';
 import { useServices } from '../../context/ServicesContext';
 import { useDeleteAlert, useSaveAlert } from '../../data/alerts';
+import { useSubmit } from '../../data/client/useSubmit';
 import { usePushPermission, useRequestPushPermission } from '../../data/push';
 import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { useEditorExit } from '../../hooks/useEditorExit';
@@ -22,7 +25,6 @@ import { ALERT_CHANNEL_LABELS } from '../../lib/labels';
 import { MAX_KEYWORD_LENGTH } from '../../lib/limits';
 import type { ScreenProps } from '../../navigation/routes';
 import type { Confirmation } from '../../services/services';
-import { PushPermissionNotice } from '../notifications/PushPermissionNotice';
 
 const CHANNEL_OPTIONS = Object.values(AlertChannel).map((channel) => ({
   label: ALERT_CHANNEL_LABELS[channel],
@@ -54,44 +56,40 @@ export function AlertEditorScreen({ route }: ScreenProps<'AlertEditor'>): React.
     isSaved: saveAlert.isSuccess || deleteAlert.isSuccess,
   });
 
-  const saveWithChannel = (channel: AlertChannel): void => {
-    const text =
-      channel === selectedChannel ? 'Alert saved.' : 'Alert saved. Notifications are off, so it will come by e-mail.';
-    saveAlert.mutate({ ...filter, id: alert?.id, channel }, { onSuccess: () => snackbar.showMessage({ text }) });
-  };
-  const submitAlert = (): void => {
-    if (selectedChannel === 'email') {
-      saveWithChannel('email');
-      return;
-    }
-    requestPermission.mutate(undefined, {
-      onSuccess: (permission) => saveWithChannel(permission === 'denied' ? 'email' : selectedChannel),
+  const isSaving = requestPermission.isPending || saveAlert.isPending;
+  const submitAlert = useSubmit(async () => {
+    const needsEmailFallback = selectedChannel !== 'email' && (await requestPermission.mutateAsync()) === 'denied';
+    await saveAlert.mutateAsync({ ...filter, id: alert?.id, channel: needsEmailFallback ? 'email' : selectedChannel });
+    snackbar.showMessage({
+      text: needsEmailFallback ? 'Alert saved. Notifications are off, so it will come by e-mail.' : 'Alert saved.',
     });
-  };
+  });
 
   return (
     <Screen header={<BackHeader title={alert ? 'Edit alert' : 'New alert'} />}>
-      <ScrollContent gap="lg">
-        <TextField
-          label="Keyword"
-          icon="search"
-          placeholder="Skill, role or company"
-          autoCapitalize="none"
-          autoCorrect={false}
-          maxLength={MAX_KEYWORD_LENGTH}
-          value={draft.keyword ?? ''}
-          onChangeText={(text) => updateDraft({ keyword: text || null })}
-        />
-        <Field label="Tell me by">
-          {isPushDenied ? (
-            <PushPermissionNotice />
-          ) : (
-            <ChipGroup>
-              <RadioChips options={CHANNEL_OPTIONS} value={selectedChannel} onChange={setSelectedChannel} />
-            </ChipGroup>
-          )}
-        </Field>
-        <JobFilterFields filter={draft} onChange={updateDraft} />
+      <ScrollContent>
+        <Fieldset isSaving={isSaving}>
+          <TextField
+            label="Keyword"
+            icon="search"
+            placeholder="Skill, role or company"
+            autoCapitalize="none"
+            autoCorrect={false}
+            maxLength={MAX_KEYWORD_LENGTH}
+            value={draft.keyword ?? ''}
+            onChangeText={(text) => updateDraft({ keyword: text || null })}
+          />
+          <Field label="Tell me by">
+            {isPushDenied ? (
+              <PushPermissionNotice />
+            ) : (
+              <ChipGroup>
+                <RadioChips options={CHANNEL_OPTIONS} value={selectedChannel} onChange={setSelectedChannel} />
+              </ChipGroup>
+            )}
+          </Field>
+          <JobFilterFields filter={draft} onChange={updateDraft} />
+        </Fieldset>
       </ScrollContent>
       <ActionBar>
         {alert && (
@@ -103,13 +101,7 @@ export function AlertEditorScreen({ route }: ScreenProps<'AlertEditor'>): React.
             onPress={() => confirmAction(DELETE_CONFIRMATION, () => deleteAlert.mutate(alert.id))}
           />
         )}
-        <Button
-          label="Save alert"
-          offlineLabel="Connect to save"
-          isBusy={requestPermission.isPending || saveAlert.isPending}
-          isFlexible
-          onPress={submitAlert}
-        />
+        <Button label="Save alert" offlineLabel="Connect to save" isBusy={isSaving} isFlexible onPress={submitAlert} />
       </ActionBar>
     </Screen>
   );

@@ -1,26 +1,20 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { delay, range } from 'es-toolkit';
+import { range } from 'es-toolkit';
 import { Linking } from 'react-native';
-import { createAlert, createAlertList, NOTIFICATION_SETTINGS } from '../../../test/alertFixtures';
-import { createJob, createPage } from '../../../test/fixtures';
+import { createAlert, createAlertList, createJob, createPage } from '../../../test/fixtures';
+import { enterText, openTab, pressControl, pressSnackbarAction, pullToRefresh } from '../../../test/interactions';
+import { createDeferredReply, getRequestBodies, getRequestParams } from '../../../test/requests';
 import {
   advanceTime,
   api,
-  enterText,
   getLastSnackbar,
-  getRequestBodies,
-  pressControl,
-  pullToRefresh,
   renderSignedInApp,
   returnToForeground,
   services,
   setOnline,
 } from '../../../test/testApp';
 
-const SLOW_RESPONSE_DELAY_MS = 1_000;
-
 beforeEach(() => {
-  api.onGet('/account/notification-settings').reply(200, NOTIFICATION_SETTINGS);
   api.onPost('/alerts').reply(({ data }) => [201, createAlert({ id: 'alert-2', ...JSON.parse(data) })]);
 });
 
@@ -30,7 +24,7 @@ async function openAlerts(alerts = [createAlert()]) {
     api.onPatch(`/alerts/${alert.id}`).reply(({ data }) => [200, { ...alert, ...JSON.parse(data) }]);
   }
   await renderSignedInApp();
-  await pressControl('Alerts', /button|tab/);
+  await openTab('Alerts');
   await screen.findByText('Your alerts');
 }
 
@@ -92,7 +86,7 @@ describe('the list', () => {
     await pressControl('View jobs for Java');
 
     expect(await screen.findByText('Platform Engineer')).toBeOnTheScreen();
-    expect(api.history.get.find(({ url }) => url === '/jobs').params).toMatchObject({ cities: ['Pune'] });
+    expect(getRequestParams('/jobs')[0]).toMatchObject({ cities: ['Pune'] });
   });
 
   it('warns when a setting blocks the channel of an active alert', async () => {
@@ -122,14 +116,28 @@ describe('the editor', () => {
 
   it('keeps a new alert when an earlier refresh responds after the save', async () => {
     await openAlerts([]);
-    api.onGet('/alerts').reply(() => delay(SLOW_RESPONSE_DELAY_MS).then(() => [200, createAlertList()]));
+    const refreshReply = createDeferredReply();
+    api.onGet('/alerts').reply(refreshReply.handleRequest);
     await pullToRefresh();
     await draftPythonAlert();
 
     await pressControl('Save alert');
-    await advanceTime();
+    await refreshReply.sendResponse(200, createAlertList());
 
     expect(screen.getByText('1 of 10')).toBeOnTheScreen();
+  });
+
+  it('includes later edits when a failed save is retried', async () => {
+    api.onPost('/alerts').reply(503);
+    await openAlerts();
+    await draftPythonAlert();
+    await pressControl('Save alert');
+    await advanceTime();
+
+    await enterText('Keyword', 'Rust');
+    await pressSnackbarAction();
+
+    expect(getRequestBodies('post', '/alerts').map(({ keyword }) => keyword)).toEqual(['Python', 'Rust']);
   });
 
   it('changes the channel of an alert', async () => {

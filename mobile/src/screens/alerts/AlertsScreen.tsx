@@ -1,23 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { StyleSheet } from 'react-native';
 import type { AlertList } from '../../api/generated';
 import { AppText, Caption } from '../../components/base/AppText';
 import { Row } from '../../components/base/Layout';
 import { Menu, MenuButton } from '../../components/base/Menu';
 import { TextButton } from '../../components/base/TextButton';
+import { PushPermissionNotice } from '../../components/notifications/PushPermissionNotice';
 import { TabHeader } from '../../components/screen/Header';
 import { Screen } from '../../components/screen/Screen';
 import { ScrollContent } from '../../components/screen/ScrollContent';
 import { QueryFallback } from '../../components/states/QueryFallback';
 import { ListSkeleton } from '../../components/states/Skeleton';
 import { useAlerts, useSaveAlert } from '../../data/alerts';
+import { useSubmit } from '../../data/client/useSubmit';
 import { useMembership } from '../../data/membership';
 import { usePushPermission } from '../../data/push';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { spacing } from '../../theme';
-import { PushPermissionNotice } from '../notifications/PushPermissionNotice';
 import { AlertCard } from './AlertCard';
 import { DisabledChannelNotice } from './DisabledChannelNotice';
 import { MembershipCard } from './MembershipCard';
@@ -52,14 +53,15 @@ export function AlertsScreen(): React.JSX.Element {
 function useEmailFallback(alertList: AlertList | undefined): void {
   const isPushDenied = usePushPermission() === 'denied';
   const isOnline = useIsOnline();
-  const { mutate: saveAlert } = useSaveAlert();
+  const saveAlert = useSubmit(useSaveAlert().mutateAsync);
+  const moveToEmail = useEffectEvent((id: string) => saveAlert({ id, channel: 'email' }));
   const pushAlertId = alertList?.items.find(({ channel }) => channel !== 'email')?.id;
 
   useEffect(() => {
     if (isPushDenied && isOnline && pushAlertId) {
-      saveAlert({ id: pushAlertId, channel: 'email' });
+      moveToEmail(pushAlertId);
     }
-  }, [isOnline, isPushDenied, pushAlertId, saveAlert]);
+  }, [isOnline, isPushDenied, pushAlertId]);
 }
 
 function AlertsSection({ alertList: { items: alerts, maxCount } }: { alertList: AlertList }): React.JSX.Element {

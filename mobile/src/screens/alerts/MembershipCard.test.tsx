@@ -1,27 +1,18 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
-import { createAlertList, createMembership, NOTIFICATION_SETTINGS } from '../../../test/alertFixtures';
-import {
-  advanceTime,
-  api,
-  getLastSnackbar,
-  getRequestBodies,
-  pressControl,
-  pullToRefresh,
-  renderApp,
-  renderSignedInApp,
-  services,
-} from '../../../test/testApp';
+import { screen, waitFor } from '@testing-library/react-native';
+import { createAlertList, createMembership } from '../../../test/fixtures';
+import { openTab, pressControl, pressSnackbarAction, pullToRefresh } from '../../../test/interactions';
+import { getRequestBodies } from '../../../test/requests';
+import { advanceTime, api, getLastSnackbar, renderApp, renderSignedInApp, services } from '../../../test/testApp';
 import { unavailableBillingGateway } from '../../services/unavailableBillingGateway';
 
 beforeEach(() => {
   api.onGet('/alerts').reply(200, createAlertList());
-  api.onGet('/account/notification-settings').reply(200, NOTIFICATION_SETTINGS);
 });
 
 async function openCard(status = 'none') {
   api.onGet('/membership').reply(200, createMembership(status));
   await renderSignedInApp();
-  await pressControl('Alerts', /button|tab/);
+  await openTab('Alerts');
   await advanceTime();
 }
 
@@ -151,7 +142,7 @@ describe('after a payment that the server failed to record', () => {
     await pullToRefresh();
     await screen.findByText('Active');
 
-    await act(async () => getLastSnackbar().action.onPress());
+    await pressSnackbarAction();
     await advanceTime();
 
     expect(services.billingGateway.purchase).toHaveBeenCalledTimes(1);

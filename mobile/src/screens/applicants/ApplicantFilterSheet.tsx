@@ -1,4 +1,3 @@
-import { difference } from 'es-toolkit';
 import { Button } from '../../components/base/Button';
 import { Chip, ChipGroup } from '../../components/base/Chip';
 import { TextButton } from '../../components/base/TextButton';
@@ -12,6 +11,7 @@ import { type ApplicantFilter, EMPTY_APPLICANT_FILTER } from '../../data/applica
 import { useFilterDraft } from '../../hooks/useFilterDraft';
 import { MAX_CITY_COUNT } from '../../lib/limits';
 import { EXPERIENCE_FILTER_OPTIONS } from '../../lib/options';
+import { excludeSkills } from '../../lib/skillInput';
 
 const NOTICE_PERIOD_OPTIONS = [
   { label: 'Any', value: null },
@@ -45,7 +45,7 @@ export function ApplicantFilterSheet({
   onClose,
 }: ApplicantFilterSheetProps): React.JSX.Element {
   const { draft, updateDraft, filter } = useFilterDraft(initialFilter);
-  const unselectedJobSkills = difference(jobSkills, draft.skills);
+  const unselectedJobSkills = excludeSkills(jobSkills, draft.skills);
 
   return (
     <Sheet

@@ -1,4 +1,3 @@
-import { differenceBy } from 'es-toolkit';
 import type { ApplicantDetail } from '../../api/generated';
 import { Caption } from '../../components/base/AppText';
 import { Avatar } from '../../components/base/Avatar';
@@ -9,11 +8,12 @@ import { Column, Row } from '../../components/base/Layout';
 import { Menu, MenuButton, MenuRow } from '../../components/base/Menu';
 import { ScoreRing } from '../../components/base/Progress';
 import { Section } from '../../components/base/Section';
-import { PersonHeading } from '../../components/jobs/PersonHeading';
-import { SkillTags } from '../../components/jobs/SkillTags';
+import { SkillTags } from '../../components/base/SkillTags';
+import { PersonHeading } from '../../components/profile/PersonHeading';
 import { useOpenApplicantResume } from '../../data/applicants';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { formatExpectedSalary, formatPreferredLocations } from '../../lib/profileFormats';
+import { excludeSkills } from '../../lib/skillInput';
 import { joinFacts } from '../../lib/text';
 import { formatWebAddress } from '../../lib/urls';
 import { describeHiddenApplicant } from './applicantLabels';
@@ -38,7 +38,7 @@ export function ApplicantProfileView({ applicant }: { applicant: ApplicantDetail
   }
 
   const { phoneNumber, portfolioUrl, matchedSkills, missingSkills } = profile;
-  const otherSkills = differenceBy(profile.skills, matchedSkills, (skill) => skill.toLowerCase());
+  const otherSkills = excludeSkills(profile.skills, matchedSkills);
   const expectedSalary = formatExpectedSalary(profile);
   const preferredLocations = formatPreferredLocations(profile);
 

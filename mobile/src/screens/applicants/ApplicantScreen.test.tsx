@@ -1,24 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 import { Linking } from 'react-native';
-import { createJob } from '../../../test/fixtures';
-import {
-  createApplicant,
-  createApplicantPage,
-  createPendingReply,
-  mockCompanyJobs,
-} from '../../../test/recruiterFixtures';
-import {
-  advanceTime,
-  api,
-  enterText,
-  getLastSnackbar,
-  getRequestBodies,
-  pressControl,
-  renderSignedInApp,
-  services,
-  setOnline,
-} from '../../../test/testApp';
+import { createApplicant, createApplicantPage, createJob } from '../../../test/fixtures';
+import { enterText, pressControl } from '../../../test/interactions';
+import { createDeferredReply, getRequestBodies, mockCompanyJobs } from '../../../test/requests';
+import { advanceTime, api, getLastSnackbar, renderSignedInApp, services, setOnline } from '../../../test/testApp';
 
 const LIST_URL = '/jobs/job-1/applicants';
 const VIEW_URL = '/applications/application-1/view';
@@ -59,7 +45,7 @@ describe('opening', () => {
   });
 
   it('shows the profile from the list while the request runs', async () => {
-    api.onPost(VIEW_URL).reply(createPendingReply);
+    api.onPost(VIEW_URL).reply(createDeferredReply().handleRequest);
 
     await openFirstApplicant();
 
@@ -187,7 +173,7 @@ describe('changing the status', () => {
   it('shows in the list before the list has reloaded', async () => {
     await openFirstApplicant();
     api.onPatch(STATUS_URL).reply(200, createApplicant(1, 'shortlisted'));
-    api.onGet(LIST_URL).reply(createPendingReply);
+    api.onGet(LIST_URL).reply(createDeferredReply().handleRequest);
 
     await pressControl('Shortlist');
     await pressControl('Yes, shortlist');
@@ -209,16 +195,15 @@ describe('changing the status', () => {
   });
 
   it('is not overwritten by a late response to the view request', async () => {
-    let resolveView;
-    api.onPost(VIEW_URL).reply(() => new Promise((resolve) => (resolveView = resolve)));
+    const viewReply = createDeferredReply();
+    api.onPost(VIEW_URL).reply(viewReply.handleRequest);
     api.onPatch(STATUS_URL).reply(200, createApplicant(1, 'rejected'));
     await openFirstApplicant();
     await pressControl('Reject');
     await pressControl('Yes, reject');
     await advanceTime();
 
-    resolveView([200, createApplicant(1, 'viewed')]);
-    await advanceTime();
+    await viewReply.sendResponse(200, createApplicant(1, 'viewed'));
 
     expect(screen.getByRole('button', { name: 'Go to next' })).toBeOnTheScreen();
   });

@@ -1,8 +1,8 @@
+import { Timeline } from '../../components/applications/Timeline';
 import { IconButton } from '../../components/base/IconButton';
 import { Notice } from '../../components/base/Notice';
 import { Section } from '../../components/base/Section';
 import { TextButton } from '../../components/base/TextButton';
-import { Timeline } from '../../components/jobs/Timeline';
 import { BackHeader } from '../../components/screen/Header';
 import { Screen } from '../../components/screen/Screen';
 import { QueryContent } from '../../components/states/QueryContent';

@@ -1,22 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
-import { createJob } from '../../../test/fixtures';
-import {
-  createApplicant,
-  createApplicantPage,
-  createPendingReply,
-  mockCompanyJobs,
-} from '../../../test/recruiterFixtures';
-import {
-  advanceTime,
-  api,
-  enterText,
-  getLastSnackbar,
-  getRequestBodies,
-  pressControl,
-  renderSignedInApp,
-  services,
-} from '../../../test/testApp';
+import { createApplicant, createApplicantPage, createJob } from '../../../test/fixtures';
+import { enterText, pressControl } from '../../../test/interactions';
+import { createDeferredReply, getRequestBodies, getRequestParams, mockCompanyJobs } from '../../../test/requests';
+import { advanceTime, api, getLastSnackbar, renderSignedInApp, services } from '../../../test/testApp';
 
 const LIST_URL = '/jobs/job-1/applicants';
 
@@ -26,10 +13,6 @@ async function openApplicants(applicants) {
   await renderSignedInApp({ role: 'recruiter' });
   await pressControl('Platform Engineer');
   await screen.findByRole('radio', { name: /^All \d/ });
-}
-
-function getLastParams(url) {
-  return api.history.get.findLast((request) => request.url === url).params;
 }
 
 describe('the list', () => {
@@ -44,11 +27,11 @@ describe('the list', () => {
 
   it('keeps the status counts while another status loads', async () => {
     await openApplicants([createApplicant(1), createApplicant(2, 'shortlisted')]);
-    api.onGet(LIST_URL).reply(createPendingReply);
+    api.onGet(LIST_URL).reply(createDeferredReply().handleRequest);
 
     await pressControl('Shortlisted 1', 'radio');
 
-    expect(getLastParams(LIST_URL).status).toBe('shortlisted');
+    expect(getRequestParams(LIST_URL).at(-1).status).toBe('shortlisted');
     expect(screen.getByRole('radio', { name: 'All 2' })).toBeOnTheScreen();
   });
 
@@ -65,16 +48,16 @@ describe('the list', () => {
     await advanceTime();
 
     const expectedParams = { skills: ['Kubernetes'], cities: ['Pune'], maxNoticePeriodDays: 0 };
-    expect(getLastParams(LIST_URL)).toMatchObject(expectedParams);
-    expect(getLastParams(`${LIST_URL}.csv`)).toMatchObject(expectedParams);
+    expect(getRequestParams(LIST_URL).at(-1)).toMatchObject(expectedParams);
+    expect(getRequestParams(`${LIST_URL}.csv`).at(-1)).toMatchObject(expectedParams);
     expect(services.sharing.shareFile).toHaveBeenCalledWith(expect.objectContaining({ name: 'applicants.csv' }));
   });
 });
 
 describe('selection', () => {
-  it('changes exactly the selected applicants and reports both counts', async () => {
+  it('changes exactly the selected applicants', async () => {
     await openApplicants([createApplicant(1), createApplicant(2), createApplicant(3)]);
-    api.onPatch('/applications/status').reply(200, { changedCount: 1, unchangedCount: 1 });
+    api.onPatch('/applications/status').reply(200, { changedCount: 2, unchangedCount: 0 });
 
     await pressControl('Select Candidate 1', 'checkbox');
     await pressControl('Candidate 3');
@@ -86,13 +69,25 @@ describe('selection', () => {
     expect(getRequestBodies('patch', '/applications/status')).toEqual([
       { applicationIds: ['application-1', 'application-3'], status: 'rejected', message: 'The role is filled.' },
     ]);
+  });
+
+  it('reports how many applicants changed and how many could not', async () => {
+    await openApplicants([createApplicant(1), createApplicant(2)]);
+    api.onPatch('/applications/status').reply(200, { changedCount: 1, unchangedCount: 1 });
+    await pressControl('Select Candidate 1', 'checkbox');
+    await pressControl('Select all');
+
+    await pressControl('Reject');
+    await pressControl('Yes, reject');
+    await advanceTime();
+
     expect(getLastSnackbar().text).toBe('1 applicant rejected. 1 could not be changed: already answered or withdrawn.');
   });
 
   it('shows the new status before the list has reloaded', async () => {
     await openApplicants([createApplicant(1)]);
     api.onPatch('/applications/status').reply(200, { changedCount: 1, unchangedCount: 0 });
-    api.onGet(LIST_URL).reply(createPendingReply);
+    api.onGet(LIST_URL).reply(createDeferredReply().handleRequest);
 
     await pressControl('Select Candidate 1', 'checkbox');
     await pressControl('Shortlist');

@@ -30,7 +30,7 @@ import { isSelectable, useApplicantSelection } from './useApplicantSelection';
 export function ApplicantsScreen({ navigation, route }: ScreenProps<'Applicants'>): React.JSX.Element {
   const { jobId } = route.params;
   const [filter, setFilter] = useState(EMPTY_APPLICANT_FILTER);
-  const [openSheet, setOpenSheet] = useState<'filter' | 'jobActions' | null>(null);
+  const [activeSheet, setActiveSheet] = useState<'filter' | 'jobActions' | null>(null);
   const { data: job } = useOwnedJob(jobId);
   const applicantsQuery = useApplicants(jobId, filter);
   const exportApplicants = useExportApplicants(jobId);
@@ -40,7 +40,7 @@ export function ApplicantsScreen({ navigation, route }: ScreenProps<'Applicants'
   const isJobClosed = job?.status === 'closed';
   const title = job?.title ?? 'Applicants';
 
-  const closeSheet = (): void => setOpenSheet(null);
+  const closeSheet = (): void => setActiveSheet(null);
   const applyFilter = (nextFilter: ApplicantFilter): void => {
     setFilter(nextFilter);
     closeSheet();
@@ -62,7 +62,7 @@ export function ApplicantsScreen({ navigation, route }: ScreenProps<'Applicants'
         icon="options-outline"
         label="Filter applicants"
         badgeCount={countProfileFilters(filter)}
-        onPress={() => setOpenSheet('filter')}
+        onPress={() => setActiveSheet('filter')}
       />
       <IconButton
         icon="download-outline"
@@ -75,7 +75,7 @@ export function ApplicantsScreen({ navigation, route }: ScreenProps<'Applicants'
         icon="ellipsis-vertical"
         label="Manage this job"
         disabled={!job}
-        onPress={() => setOpenSheet('jobActions')}
+        onPress={() => setActiveSheet('jobActions')}
       />
     </BackHeader>
   );
@@ -114,7 +114,7 @@ export function ApplicantsScreen({ navigation, route }: ScreenProps<'Applicants'
         )}
       />
       {isSelecting && <BulkActionBar applicants={selectedApplicants} onChanged={clearSelection} />}
-      {openSheet === 'filter' && (
+      {activeSheet === 'filter' && (
         <ApplicantFilterSheet
           jobSkills={job?.skills ?? []}
           initialFilter={filter}
@@ -122,7 +122,7 @@ export function ApplicantsScreen({ navigation, route }: ScreenProps<'Applicants'
           onClose={closeSheet}
         />
       )}
-      {openSheet === 'jobActions' && job && <JobActionsSheet job={job} onClose={closeSheet} />}
+      {activeSheet === 'jobActions' && job && <JobActionsSheet job={job} onClose={closeSheet} />}
     </Screen>
   );
 }

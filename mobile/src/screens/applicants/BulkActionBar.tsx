@@ -21,8 +21,8 @@ export function BulkActionBar({ applicants, onChanged }: BulkActionBarProps): Re
   const applicationIds = applicants.map(({ id }) => id);
   const canShortlist = applicants.some(({ allowedStatuses }) => allowedStatuses.includes('shortlisted'));
 
-  const submitChange = (change: StatusChangeRequest): void =>
-    changeStatuses.mutate(
+  const submitChange = (change: StatusChangeRequest): Promise<unknown> =>
+    changeStatuses.mutateAsync(
       { ...change, applicationIds },
       {
         onSuccess({ changedCount, unchangedCount }) {

@@ -34,8 +34,8 @@ export function StatusActionBar({ applicant, onOpenNext }: StatusActionBarProps)
   }
 
   const [nextAction, ...laterActions] = FORWARD_ACTIONS.filter(({ status }) => allowedStatuses.includes(status));
-  const submitChange = (change: StatusChangeRequest): void =>
-    changeStatus.mutate(change, {
+  const submitChange = (change: StatusChangeRequest): Promise<unknown> =>
+    changeStatus.mutateAsync(change, {
       onSuccess({ status }) {
         setChosenAction(null);
         snackbar.showMessage({ text: `${profile.name} moved to ${APPLICANT_STATUS_TAGS[status].label}.` });

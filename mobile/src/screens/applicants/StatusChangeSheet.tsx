@@ -8,7 +8,7 @@ interface StatusChangeSheetProps {
   /** A name, or a count such as "3 applicants". */
   recipient: string;
   mutation: Pick<UseMutationResult, 'isPending' | 'error'>;
-  onSubmit: (change: StatusChangeRequest) => void;
+  onSubmit: (change: StatusChangeRequest) => Promise<unknown>;
   onClose: () => void;
 }
 

@@ -5,7 +5,7 @@ import { CardHeading } from '../../components/base/CardHeading';
 import { Row } from '../../components/base/Layout';
 import { StepBar } from '../../components/base/Progress';
 import { Tag } from '../../components/base/Tag';
-import { CompanyAvatar } from '../../components/jobs/CompanyParts';
+import { CompanyAvatar } from '../../components/companies/CompanyAvatar';
 import { countDaysSince, formatDay } from '../../lib/dates';
 import { APPLICATION_STATUS_TAGS, APPLICATION_STEPS } from '../../lib/labels';
 import { joinFacts } from '../../lib/text';

@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { Application } from '../../api/generated';
+import { Timeline } from '../../components/applications/Timeline';
 import { Button } from '../../components/base/Button';
 import { Card } from '../../components/base/Card';
 import { CardHeading } from '../../components/base/CardHeading';
@@ -7,8 +8,7 @@ import { Icon } from '../../components/base/Icon';
 import { Notice } from '../../components/base/Notice';
 import { Section } from '../../components/base/Section';
 import { Tag } from '../../components/base/Tag';
-import { CompanyAvatar } from '../../components/jobs/CompanyParts';
-import { Timeline } from '../../components/jobs/Timeline';
+import { CompanyAvatar } from '../../components/companies/CompanyAvatar';
 import { BackHeader } from '../../components/screen/Header';
 import { Screen } from '../../components/screen/Screen';
 import { QueryContent } from '../../components/states/QueryContent';

@@ -1,17 +1,8 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { createApplication, createApplicationPage, createJob, TIMESTAMP } from '../../../test/fixtures';
-import { createDeferredReply, getRequestParams, TAB_ROLE } from '../../../test/jobFixtures';
-import {
-  advanceTime,
-  api,
-  enterText,
-  getLastSnackbar,
-  getRequestBodies,
-  pressControl,
-  pullToRefresh,
-  renderSignedInApp,
-  services,
-} from '../../../test/testApp';
+import { enterText, openTab, pressControl, pressSnackbarAction, pullToRefresh } from '../../../test/interactions';
+import { createDeferredReply, getRequestBodies, getRequestParams } from '../../../test/requests';
+import { advanceTime, api, renderSignedInApp, services } from '../../../test/testApp';
 
 const POLL_INTERVAL_MS = 30_000;
 const APPLICATION_URL = '/applications/application-1';
@@ -26,16 +17,16 @@ const SHORTLISTED_FIELDS = {
 
 const WITHDRAWN_FIELDS = { status: 'withdrawn', allowedStatuses: [] };
 
-function replyWithApplication(fields) {
+function mockApplication(fields) {
   const application = createApplication(fields);
   api.onGet('/applications').reply(200, createApplicationPage([application]));
   api.onGet(APPLICATION_URL).reply(200, application);
 }
 
 async function openList(fields = {}) {
-  replyWithApplication(fields);
+  mockApplication(fields);
   await renderSignedInApp();
-  await pressControl('Applications', TAB_ROLE);
+  await openTab('Applications');
   await advanceTime();
 }
 
@@ -71,7 +62,7 @@ describe('the list', () => {
     ['the polling interval', () => advanceTime(POLL_INTERVAL_MS)],
   ])('shows a new status after %s', async (_trigger, triggerRefresh) => {
     await openList();
-    replyWithApplication(SHORTLISTED_FIELDS);
+    mockApplication(SHORTLISTED_FIELDS);
 
     await triggerRefresh();
 
@@ -80,7 +71,7 @@ describe('the list', () => {
 
   it('is not polled from another tab', async () => {
     await openList();
-    await pressControl('Home', TAB_ROLE);
+    await openTab('Home');
     api.resetHistory();
 
     await advanceTime(2 * POLL_INTERVAL_MS);
@@ -90,7 +81,7 @@ describe('the list', () => {
 
   it('shows the status that the timeline has loaded, on returning from it', async () => {
     await openTimeline();
-    replyWithApplication(SHORTLISTED_FIELDS);
+    mockApplication(SHORTLISTED_FIELDS);
     await pullToRefresh();
 
     await pressControl('Back');
@@ -102,7 +93,7 @@ describe('the list', () => {
 describe('the timeline', () => {
   it("gains a polled step with its IST time and the recruiter's message", async () => {
     await openTimeline();
-    replyWithApplication(SHORTLISTED_FIELDS);
+    mockApplication(SHORTLISTED_FIELDS);
 
     await advanceTime(POLL_INTERVAL_MS);
 
@@ -150,7 +141,7 @@ describe('withdrawing', () => {
     await pressControl('Withdraw application');
     await advanceTime();
 
-    await act(async () => getLastSnackbar().action.onPress());
+    await pressSnackbarAction();
 
     expect(getRequestBodies('patch', `${APPLICATION_URL}/status`)).toEqual([
       { status: 'withdrawn' },
@@ -178,6 +169,17 @@ describe('the note', () => {
     await refreshReply.sendResponse(200, createApplication());
 
     expect(screen.getByText('Ask about on-call.')).toBeOnTheScreen();
+  });
+
+  it('includes later edits when a failed save is retried', async () => {
+    await openTimeline();
+    api.onPut(`${APPLICATION_URL}/note`).reply(503);
+    await saveNote('Ask');
+
+    await enterText('Note', 'Ask Ravi');
+    await pressSnackbarAction();
+
+    expect(getRequestBodies('put', `${APPLICATION_URL}/note`)).toEqual([{ note: 'Ask' }, { note: 'Ask Ravi' }]);
   });
 
   it('keeps the typed text when saving fails', async () => {

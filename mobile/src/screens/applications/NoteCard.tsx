@@ -44,7 +44,7 @@ export function NoteCard({ application: { id, note } }: { application: Applicati
           initialText={note ?? ''}
           submitLabel="Save note"
           mutation={saveNote}
-          onSubmit={(text) => saveNote.mutate({ note: text }, { onSuccess: closeEditor })}
+          onSubmit={(text) => saveNote.mutateAsync({ note: text }, { onSuccess: closeEditor })}
           onClose={closeEditor}
         />
       )}

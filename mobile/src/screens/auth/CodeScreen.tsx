@@ -5,7 +5,7 @@ import { Caption } from '../../components/base/AppText';
 import { Button } from '../../components/base/Button';
 import { Row } from '../../components/base/Layout';
 import { Notice } from '../../components/base/Notice';
-import { PageHeading } from '../../components/base/Section';
+import { PageHeading } from '../../components/base/PageHeading';
 import { TextButton } from '../../components/base/TextButton';
 import { TextField } from '../../components/forms/TextField';
 import { ActionBar } from '../../components/screen/ActionBar';
@@ -13,6 +13,7 @@ import { BackHeader } from '../../components/screen/Header';
 import { Screen } from '../../components/screen/Screen';
 import { ScrollContent } from '../../components/screen/ScrollContent';
 import { useSendCode, useVerifyCode } from '../../data/account';
+import { useSubmit } from '../../data/client/useSubmit';
 import type { ScreenProps } from '../../navigation/routes';
 import { fontFamilies } from '../../theme';
 import { RetryNotice } from './RetryNotice';
@@ -27,15 +28,14 @@ export function CodeScreen({ route }: ScreenProps<'Code'>): React.JSX.Element {
   const sendCode = useSendCode();
   const [resendCount, setResendCount] = useState(0);
 
-  const submitCode = (enteredCode: string): void => {
-    if (verifyCode.isPending) {
-      return;
-    }
-
+  // A failure is shown from `verifyCode.error`.
+  const submitCode = useSubmit(async (enteredCode: string) => {
     sendCode.reset();
     // A refused code is cleared: it would leave no room for the next one, and resubmitting it counts toward the lock.
-    verifyCode.mutate({ email, code: enteredCode }, { onError: (error) => isRefusal(error) && setCode('') });
-  };
+    await verifyCode
+      .mutateAsync({ email, code: enteredCode })
+      .catch((error: unknown) => isRefusal(error) && setCode(''));
+  });
 
   // The field has no `maxLength`, which would cut a pasted "123 456" before its space is removed.
   const changeCode = (text: string): void => {

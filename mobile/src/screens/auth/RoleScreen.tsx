@@ -5,7 +5,7 @@ import { Card } from '../../components/base/Card';
 import { Icon } from '../../components/base/Icon';
 import { Column } from '../../components/base/Layout';
 import { MenuRow } from '../../components/base/Menu';
-import { PageHeading } from '../../components/base/Section';
+import { PageHeading } from '../../components/base/PageHeading';
 import { ActionBar } from '../../components/screen/ActionBar';
 import { HeaderBar } from '../../components/screen/Header';
 import { Screen } from '../../components/screen/Screen';

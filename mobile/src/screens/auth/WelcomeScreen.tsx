@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { isRefusal } from '../../api/apiError';
@@ -10,6 +11,7 @@ import { TextField } from '../../components/forms/TextField';
 import { Screen } from '../../components/screen/Screen';
 import { ScrollContent } from '../../components/screen/ScrollContent';
 import { useSendCode } from '../../data/account';
+import { useSubmit } from '../../data/client/useSubmit';
 import type { ScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme';
 import { RetryNotice } from './RetryNotice';
@@ -18,11 +20,12 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): React.JSX
   const [email, setEmail] = useState('');
   const sendCode = useSendCode();
 
-  const submitEmail = (): void => {
-    if (!sendCode.isPending) {
-      sendCode.mutate({ email }, { onSuccess: () => navigation.navigate('Code', { email: email.trim() }) });
-    }
-  };
+  // A failure is shown from `sendCode.error`.
+  const submitEmail = useSubmit(() =>
+    sendCode
+      .mutateAsync({ email }, { onSuccess: () => navigation.navigate('Code', { email: email.trim() }) })
+      .catch(noop),
+  );
 
   const changeEmail = (text: string): void => {
     setEmail(text);

@@ -1,15 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { createBlankProfile, createDeferredReply, restartApp } from '../../../test/accountFixtures';
-import { createUser } from '../../../test/fixtures';
-import {
-  advanceTime,
-  api,
-  enterText,
-  getRequestBodies,
-  pressControl,
-  renderApp,
-  renderSignedInApp,
-} from '../../../test/testApp';
+import { createBlankProfile, createUser } from '../../../test/fixtures';
+import { enterText, pressControl } from '../../../test/interactions';
+import { createDeferredReply, getRequestBodies } from '../../../test/requests';
+import { advanceTime, api, renderApp, renderSignedInApp, restartApp } from '../../../test/testApp';
 
 const EMAIL = 'asha@example.com';
 const RESEND_DELAY_MS = 30_000;
@@ -52,7 +45,7 @@ describe('requesting a code', () => {
   });
 
   it('ignores a second tap while the request is pending', async () => {
-    api.onPost('/auth/code').reply(createDeferredReply().reply);
+    api.onPost('/auth/code').reply(createDeferredReply().handleRequest);
     await submitEmail();
     await screen.findByRole('button', { name: 'Send code', busy: true });
 
@@ -125,7 +118,7 @@ describe('entering the code', () => {
   });
 
   it('keeps showing the code that is being verified', async () => {
-    api.onPost('/auth/verify').reply(createDeferredReply().reply);
+    api.onPost('/auth/verify').reply(createDeferredReply().handleRequest);
     await submitCode('123456');
     await screen.findByRole('button', { name: 'Sign in', busy: true });
 

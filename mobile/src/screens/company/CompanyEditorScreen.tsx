@@ -1,11 +1,7 @@
-import { Button } from '../../components/base/Button';
-import { Fieldset } from '../../components/forms/Fieldset';
-import { ActionBar } from '../../components/screen/ActionBar';
-import { BackHeader } from '../../components/screen/Header';
-import { Screen } from '../../components/screen/Screen';
-import { ScrollContent } from '../../components/screen/ScrollContent';
+import { EditorLayout } from '../../components/forms/EditorLayout';
+import { useServices } from '../../context/ServicesContext';
+import { useSubmit } from '../../data/client/useSubmit';
 import { useOwnedCompany, useSaveCompany } from '../../data/companies';
-import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { useEditorExit } from '../../hooks/useEditorExit';
 import type { ScreenProps } from '../../navigation/routes';
 import type { Confirmation } from '../../services/services';
@@ -23,35 +19,24 @@ export function CompanyEditorScreen({ route }: ScreenProps<'CompanyEditor'>): Re
   // An admin may have granted premium since the previous screen loaded.
   const company = useOwnedCompany().data ?? route.params.company;
   const saveCompany = useSaveCompany();
-  const confirmAction = useConfirmedAction();
+  const { dialogs } = useServices();
   const form = useCompanyForm(company, saveCompany.error);
   useEditorExit({ isDirty: form.formState.isDirty, isSaved: saveCompany.isSuccess });
 
-  const submitCompany = form.handleSubmit((fields) => {
-    const isIdentityChanged = fields.name !== company.name || fields.website !== (company.website ?? '');
-    if (company.premium && isIdentityChanged) {
-      confirmAction(PREMIUM_LOSS_CONFIRMATION, () => saveCompany.mutate(fields));
-    } else {
-      saveCompany.mutate(fields);
-    }
-  });
+  const submitCompany = useSubmit(
+    form.handleSubmit(async (fields) => {
+      const isIdentityChanged = fields.name !== company.name || fields.website !== (company.website ?? '');
+      const losesPremium = company.premium && isIdentityChanged;
+      if (!losesPremium || (await dialogs.requestConfirmation(PREMIUM_LOSS_CONFIRMATION))) {
+        await saveCompany.mutateAsync(fields);
+      }
+    }),
+    { hasInlineFieldErrors: true },
+  );
 
   return (
-    <Screen header={<BackHeader title="Edit company" />}>
-      <ScrollContent gap="lg">
-        <Fieldset isSaving={saveCompany.isPending}>
-          <CompanyFields form={form} savedLogoUrl={company.logoUrl} />
-        </Fieldset>
-      </ScrollContent>
-      <ActionBar>
-        <Button
-          label="Save"
-          offlineLabel="Connect to save"
-          isBusy={saveCompany.isPending}
-          isFlexible
-          onPress={submitCompany}
-        />
-      </ActionBar>
-    </Screen>
+    <EditorLayout title="Edit company" isSaving={saveCompany.isPending} onSave={submitCompany}>
+      <CompanyFields form={form} savedLogoUrl={company.logoUrl} />
+    </EditorLayout>
   );
 }

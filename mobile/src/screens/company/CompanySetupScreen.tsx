@@ -1,6 +1,6 @@
 import { Button } from '../../components/base/Button';
 import { Row } from '../../components/base/Layout';
-import { PageHeading } from '../../components/base/Section';
+import { PageHeading } from '../../components/base/PageHeading';
 import { TextButton } from '../../components/base/TextButton';
 import { Fieldset } from '../../components/forms/Fieldset';
 import { ActionBar } from '../../components/screen/ActionBar';
@@ -8,6 +8,7 @@ import { HeaderBar } from '../../components/screen/Header';
 import { Screen } from '../../components/screen/Screen';
 import { ScrollContent } from '../../components/screen/ScrollContent';
 import { useDeleteAccount } from '../../data/account';
+import { useSubmit } from '../../data/client/useSubmit';
 import { useSaveCompany } from '../../data/companies';
 import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import type { Confirmation } from '../../services/services';
@@ -28,6 +29,10 @@ export function CompanySetupScreen(): React.JSX.Element {
   const deleteAccount = useDeleteAccount();
   const confirmAction = useConfirmedAction();
   const form = useCompanyForm(null, saveCompany.error);
+  const submitCompany = useSubmit(
+    form.handleSubmit((fields) => saveCompany.mutateAsync(fields)),
+    { hasInlineFieldErrors: true },
+  );
 
   return (
     <Screen
@@ -57,7 +62,7 @@ export function CompanySetupScreen(): React.JSX.Element {
           offlineLabel="Connect to continue"
           isBusy={saveCompany.isPending}
           isFlexible
-          onPress={form.handleSubmit((fields) => saveCompany.mutate(fields))}
+          onPress={submitCompany}
         />
       </ActionBar>
     </Screen>

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { Menu, MenuButton, MenuRow } from '../../components/base/Menu';
-import { CompanyOverview } from '../../components/jobs/CompanyOverview';
+import { CompanyOverview } from '../../components/companies/CompanyOverview';
+import { SuspensionNotice } from '../../components/companies/SuspensionNotice';
 import { TabHeader } from '../../components/screen/Header';
 import { Screen } from '../../components/screen/Screen';
 import { QueryContent } from '../../components/states/QueryContent';
 import { useOwnedCompany } from '../../data/companies';
-import { SuspensionNotice } from './SuspensionNotice';
 
 export function OwnedCompanyScreen(): React.JSX.Element {
   const navigation = useNavigation();

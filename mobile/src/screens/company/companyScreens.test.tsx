@@ -1,44 +1,36 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
-import { createCompany } from '../../../test/fixtures';
+import { screen } from '@testing-library/react-native';
+import { createCompany, createPickedFile } from '../../../test/fixtures';
 import {
-  advanceTime,
-  api,
   enterText,
-  getLastSnackbar,
-  getRequestBodies,
+  openPicker,
+  openTab,
   pressControl,
-  renderSignedInApp,
-  services,
-} from '../../../test/testApp';
+  pressSnackbarAction,
+  selectOption,
+} from '../../../test/interactions';
+import { getRequestBodies } from '../../../test/requests';
+import { advanceTime, api, getLastSnackbar, renderSignedInApp, services } from '../../../test/testApp';
 
 async function openSetup() {
   api.onGet('/company').reply(404, { message: 'Set up your company first.' });
   await renderSignedInApp({ role: 'recruiter' });
 }
 
-/** Chooses the first size in the picker. */
 async function fillRequiredFields() {
   await enterText('Company name', 'Kestrel Cloud');
-  if (Platform.OS === 'ios') {
-    await pressControl(/^Company size/);
-  }
-  await act(async () => fireEvent(screen.getByLabelText('Company size'), 'valueChange', '', 1));
-  if (Platform.OS === 'ios') {
-    await pressControl('Done');
-  }
+  await selectOption('Company size', '1–10 employees');
 }
 
 async function openEditor(fields = {}) {
   api.onGet('/company').reply(200, createCompany(fields));
   api.onPut('/company').reply(({ data }) => [200, createCompany(JSON.parse(data))]);
   await renderSignedInApp({ role: 'recruiter' });
-  await pressControl('Company', Platform.OS === 'ios' ? 'button' : 'tab');
+  await openTab('Company');
   await pressControl('Edit company');
 }
 
 describe('setup', () => {
-  it('opens the jobs once the company is created', async () => {
+  it('creates the company from its name and size, and opens the jobs', async () => {
     api.onPut('/company').reply(200, createCompany());
     await openSetup();
 
@@ -46,16 +38,15 @@ describe('setup', () => {
     await pressControl('Create company');
 
     expect(await screen.findByText('No open jobs')).toBeOnTheScreen();
+    expect(getRequestBodies('put', '/company')).toEqual([{ name: 'Kestrel Cloud', website: '', size: '1-10' }]);
   });
 
-  it('offers the smallest size first', async () => {
-    api.onPut('/company').reply(200, createCompany());
+  it('offers the sizes from the smallest to the largest', async () => {
     await openSetup();
 
-    await fillRequiredFields();
-    await pressControl('Create company');
+    const labels = (await openPicker('Company size')).props.items.map(({ label }) => label);
 
-    expect(getRequestBodies('put', '/company')).toEqual([{ name: 'Kestrel Cloud', website: '', size: '1-10' }]);
+    expect([labels[1], labels.at(-1)]).toEqual(['1–10 employees', '5001+ employees']);
   });
 
   it('requires a name and a size', async () => {
@@ -101,6 +92,18 @@ describe('editing', () => {
     expect(getRequestBodies('put', '/company')).toEqual([]);
   });
 
+  it('includes later edits when a failed save is retried', async () => {
+    await openEditor();
+    api.onPut('/company').reply(503);
+    await pressControl('Save');
+    await advanceTime();
+
+    await enterText('Company name', 'Falcon Cloud');
+    await pressSnackbarAction();
+
+    expect(getRequestBodies('put', '/company').map(({ name }) => name)).toEqual(['Kestrel Cloud', 'Falcon Cloud']);
+  });
+
   it('does not ask a premium company about a trailing space', async () => {
     await openEditor({ premium: true });
 
@@ -113,7 +116,7 @@ describe('editing', () => {
 
   it('shows the saved details and the reason when only the logo is refused', async () => {
     await openEditor();
-    services.filePicker.pickImage.mockResolvedValue({ name: 'logo.png', uri: 'file:///logo.png', uploadPart: 'bytes' });
+    services.filePicker.pickImage.mockResolvedValue(createPickedFile('logo.png'));
     api
       .onPut('/company/logo')
       .reply(400, { message: 'Choose a JPG or PNG.', fieldErrors: { file: 'Choose a JPG or PNG.' } });

@@ -1,15 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { createCompany, createJob, createPage } from '../../../test/fixtures';
-import { createDeferredReply, createJobs, getRequestParams, scrollToEnd } from '../../../test/jobFixtures';
-import {
-  advanceTime,
-  api,
-  getLastSnackbar,
-  pressControl,
-  pullToRefresh,
-  renderSignedInApp,
-  setOnline,
-} from '../../../test/testApp';
+import { createCompany, createJob, createJobs, createPage } from '../../../test/fixtures';
+import { pressControl, pullToRefresh, scrollToEnd } from '../../../test/interactions';
+import { createDeferredReply, getRequestParams } from '../../../test/requests';
+import { advanceTime, api, getLastSnackbar, renderSignedInApp, setOnline } from '../../../test/testApp';
 
 async function openHome(jobs = [createJob()], pageFields = {}) {
   api.onGet('/feed').reply(200, createPage(jobs, pageFields));
@@ -137,13 +130,13 @@ describe('refreshing', () => {
 describe('paging', () => {
   const getCursors = () => getRequestParams('/feed').map(({ cursor }) => cursor);
 
-  function replyWithPages(firstPageJobs, secondPageReply) {
+  function mockPages(firstPageJobs, secondPageReply) {
     const firstPage = createPage(firstPageJobs, { nextCursor: 'page-2' });
     api.onGet('/feed').reply(({ params }) => (params.cursor ? secondPageReply : [200, firstPage]));
   }
 
   it('shows a job once when it is on two pages', async () => {
-    replyWithPages(createJobs(2), [200, createPage(createJobs(2, 2))]);
+    mockPages(createJobs(2), [200, createPage(createJobs(2, 2))]);
 
     await renderSignedInApp();
 
@@ -152,10 +145,10 @@ describe('paging', () => {
   });
 
   it('retries a failed page from the footer', async () => {
-    replyWithPages(createJobs(1), [500]);
+    mockPages(createJobs(1), [500]);
     await renderSignedInApp();
     await screen.findByText("Couldn't load more.");
-    replyWithPages(createJobs(1), [200, createPage(createJobs(1, 2))]);
+    mockPages(createJobs(1), [200, createPage(createJobs(1, 2))]);
 
     await pressControl('Retry');
 
@@ -180,7 +173,7 @@ describe('paging', () => {
     await setOnline(false);
     await scrollToEnd('Job 1');
     expect(screen.getByText('Connect to see more.')).toBeOnTheScreen();
-    replyWithPages(createJobs(20), [200, createPage()]);
+    mockPages(createJobs(20), [200, createPage()]);
 
     await setOnline(true);
     await advanceTime();

@@ -5,7 +5,7 @@ import { CardHeading } from '../../components/base/CardHeading';
 import { CompactFact } from '../../components/base/Fact';
 import { Column, Row } from '../../components/base/Layout';
 import { ProgressBar, ScoreRing } from '../../components/base/Progress';
-import { SkillTags } from '../../components/jobs/SkillTags';
+import { SkillTags } from '../../components/base/SkillTags';
 import { getMatchLevel } from '../../lib/labels';
 import { formatCount, joinFacts } from '../../lib/text';
 

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
-import { openTab } from '../../../test/accountFixtures';
 import { createPage, createProfile } from '../../../test/fixtures';
-import { advanceTime, api, pressControl, renderSignedInApp } from '../../../test/testApp';
+import { openTab, pressControl } from '../../../test/interactions';
+import { getRequestParams } from '../../../test/requests';
+import { advanceTime, api, renderSignedInApp } from '../../../test/testApp';
 
 function createInsights(fields = {}) {
   return {
@@ -68,7 +69,7 @@ describe('the profile figures', () => {
     await pressControl('+31 jobs');
     await advanceTime();
 
-    expect(api.history.get.find(({ url }) => url === '/jobs').params.skills).toEqual(['Kafka']);
+    expect(getRequestParams('/jobs')[0].skills).toEqual(['Kafka']);
   });
 });
 

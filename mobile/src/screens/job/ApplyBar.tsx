@@ -2,7 +2,7 @@ import { useState } from 'react';
 import type { MatchedJob } from '../../api/generated';
 import { AppText } from '../../components/base/AppText';
 import { Button } from '../../components/base/Button';
-import { ResumeField } from '../../components/resume/ResumeField';
+import { ResumeField } from '../../components/profile/ResumeField';
 import { ActionBar } from '../../components/screen/ActionBar';
 import { Sheet } from '../../components/screen/Sheet';
 import { useServices } from '../../context/ServicesContext';

@@ -1,7 +1,7 @@
 import { Caption } from '../../components/base/AppText';
 import { Button } from '../../components/base/Button';
 import { Section } from '../../components/base/Section';
-import { CompanyOverview } from '../../components/jobs/CompanyOverview';
+import { CompanyOverview } from '../../components/companies/CompanyOverview';
 import { JobList } from '../../components/jobs/JobList';
 import { BackHeader } from '../../components/screen/Header';
 import { Screen } from '../../components/screen/Screen';

@@ -1,22 +1,22 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import {
   createApplication,
   createCompany,
   createJob,
+  createJobs,
   createPage,
+  createPickedFile,
   createProfile,
+  createSearchPage,
   createUser,
 } from '../../../test/fixtures';
-import { createJobs, createSearchPage, getRequestParams } from '../../../test/jobFixtures';
+import { enterText, pressControl, pressSnackbarAction, pullToRefresh } from '../../../test/interactions';
+import { getRequestBodies, getRequestParams } from '../../../test/requests';
 import {
   advanceTime,
   api,
-  enterText,
   getLastSnackbar,
-  getRequestBodies,
-  pressControl,
-  pullToRefresh,
   renderApp,
   renderSignedInApp,
   services,
@@ -102,7 +102,7 @@ describe('applying', () => {
     await advanceTime();
     api.onPost('/jobs/job-1/apply').reply(201, createApplication());
 
-    await act(async () => getLastSnackbar().action.onPress());
+    await pressSnackbarAction();
 
     await waitFor(() => expect(getLastSnackbar()).toEqual({ text: 'Application sent to Kestrel Cloud.' }));
   });
@@ -129,11 +129,7 @@ describe('applying', () => {
     api.onGet('/profile').reply(200, createProfile({ resumeFileName: null }));
     api.onPut('/profile/resume').reply(200, createProfile());
     api.onPost('/jobs/job-1/apply').reply(201, createApplication());
-    services.filePicker.pickPdf.mockResolvedValue({
-      name: 'Asha.pdf',
-      uri: 'file:///Asha.pdf',
-      uploadPart: new Blob(['%PDF']),
-    });
+    services.filePicker.pickPdf.mockResolvedValue(createPickedFile('Asha.pdf'));
     await openJob();
     await pressControl('Apply');
 

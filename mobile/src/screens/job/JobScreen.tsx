@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { isResourceUnavailable } from '../../api/apiError';
 import { IconButton } from '../../components/base/IconButton';
 import { Notice } from '../../components/base/Notice';
 import { TextButton } from '../../components/base/TextButton';
@@ -6,7 +7,6 @@ import { JobOverview } from '../../components/jobs/JobOverview';
 import { BackHeader } from '../../components/screen/Header';
 import { Screen } from '../../components/screen/Screen';
 import { QueryContent } from '../../components/states/QueryContent';
-import { isResourceUnavailable } from '../../components/states/QueryFallback';
 import { useServices } from '../../context/ServicesContext';
 import type { CachedJob } from '../../data/jobCache';
 import { useJob } from '../../data/jobs';

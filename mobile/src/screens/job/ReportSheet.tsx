@@ -18,10 +18,10 @@ export function ReportSheet({ jobId, onClose }: { jobId: string; onClose: () => 
     snackbar.showMessage({ text: 'Thank you. We will review this job.' });
     onClose();
   };
-  const sendReport = (details: string): void => {
+  const sendReport = async (details: string): Promise<void> => {
     setIsSubmitted(true);
     if (selectedReason) {
-      reportJob.mutate({ reason: selectedReason, details }, { onSuccess: confirmReport });
+      await reportJob.mutateAsync({ reason: selectedReason, details }, { onSuccess: confirmReport });
     }
   };
 

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Menu, MenuButton } from '../../components/base/Menu';
 import { Sheet } from '../../components/screen/Sheet';
 import { useServices } from '../../context/ServicesContext';
+import { useSubmit } from '../../data/client/useSubmit';
 import { type OwnedJob, useDeleteDraft, useSaveJob, useShareJob } from '../../data/jobPosts';
 import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import type { Confirmation } from '../../services/services';
@@ -37,8 +38,8 @@ export function JobActionsSheet({ job, onClose }: { job: OwnedJob; onClose: () =
   const createSuccessOptions = (text: string): { onSuccess: () => void } => ({
     onSuccess: closeAndRun(() => snackbar.showMessage({ text })),
   });
-  const closeJob = (): void => saveJob.mutate({ status: 'closed' }, createSuccessOptions('Job closed.'));
-  const reopenJob = (): void => saveJob.mutate({ status: 'open' }, createSuccessOptions('Job reopened.'));
+  const closeJob = useSubmit(() => saveJob.mutateAsync({ status: 'closed' }, createSuccessOptions('Job closed.')));
+  const reopenJob = useSubmit(() => saveJob.mutateAsync({ status: 'open' }, createSuccessOptions('Job reopened.')));
   const deleteJob = (): void => deleteDraft.mutate(job.id, createSuccessOptions('Draft deleted.'));
 
   return (

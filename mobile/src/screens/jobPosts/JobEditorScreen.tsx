@@ -1,36 +1,39 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { noop } from 'es-toolkit';
+import { useRef } from 'react';
 import { type FieldErrors, useForm } from 'react-hook-form';
 import type { JobStatus } from '../../api/generated';
 import { Button } from '../../components/base/Button';
 import { IconButton } from '../../components/base/IconButton';
+import { SuspensionNotice } from '../../components/companies/SuspensionNotice';
 import { Fieldset } from '../../components/forms/Fieldset';
 import { ActionBar } from '../../components/screen/ActionBar';
 import { BackHeader } from '../../components/screen/Header';
 import { Screen } from '../../components/screen/Screen';
 import { ScrollContent } from '../../components/screen/ScrollContent';
 import { useServices } from '../../context/ServicesContext';
+import { useSubmit } from '../../data/client/useSubmit';
 import { useOwnedCompany } from '../../data/companies';
 import { useSaveJob } from '../../data/jobPosts';
 import { useEditorExit } from '../../hooks/useEditorExit';
 import { useServerErrors } from '../../hooks/useServerErrors';
 import type { ScreenProps } from '../../navigation/routes';
-import { SuspensionNotice } from '../company/SuspensionNotice';
 import { JobFields } from './JobFields';
-import { jobFormSchema, toJobValues } from './jobForm';
+import { draftJobSchema, type JobForm, publishedJobSchema, toJobValues } from './jobForm';
 
 export function JobEditorScreen({ navigation, route }: ScreenProps<'JobEditor'>): React.JSX.Element {
   const { job, template } = route.params;
   const { snackbar } = useServices();
   const { data: company } = useOwnedCompany();
   const saveJob = useSaveJob(job?.id);
-  const form = useForm({
+  // The button that was pressed last decides which fields are required.
+  const schemaRef = useRef(draftJobSchema);
+  const form: JobForm = useForm({
     defaultValues: toJobValues(job ?? template),
-    resolver: zodResolver(jobFormSchema),
+    resolver: (values, context, options) => zodResolver(schemaRef.current)(values, context, options),
     errors: useServerErrors(saveJob.error),
   });
   const pendingStatus = saveJob.isPending ? saveJob.variables.status : undefined;
-  const { isDirty, isSubmitting } = form.formState;
+  const { isDirty } = form.formState;
 
   const openJobList = (): void =>
     navigation.popTo('Tabs', { screen: 'Jobs', params: { status: saveJob.data?.status ?? 'open' } });
@@ -39,23 +42,23 @@ export function JobEditorScreen({ navigation, route }: ScreenProps<'JobEditor'>)
   // The form is longer than the screen, so its first error is also shown where it cannot be missed.
   const showFirstError = (errors: FieldErrors): void =>
     snackbar.showMessage({ text: String(Object.values(errors)[0]?.message) });
-  const submitJob = (status: JobStatus | undefined, successMessage: string): void => {
-    // Validation is asynchronous, so a second tap can arrive before the mutation is pending.
-    if (isSubmitting) {
-      return;
-    }
-    const onSuccess = (): void => snackbar.showMessage({ text: successMessage });
+  const submitJob = useSubmit((status: JobStatus | undefined, successMessage: string) => {
+    schemaRef.current = status === 'draft' ? draftJobSchema : publishedJobSchema;
+    return form.handleSubmit(async (fields) => {
+      await saveJob.mutateAsync({ ...fields, status });
+      snackbar.showMessage({ text: successMessage });
+    }, showFirstError)();
+  });
+
+  const openPreview = (): void => {
+    schemaRef.current = draftJobSchema;
     void form.handleSubmit(
-      (fields) => saveJob.mutateAsync({ ...fields, status }, { onSuccess }).catch(noop),
+      (fields) =>
+        company &&
+        navigation.navigate('JobPreview', { job: { postedAt: null, applicantCount: 0, ...job, ...fields, company } }),
       showFirstError,
     )();
   };
-  const openPreview = form.handleSubmit(
-    (fields) =>
-      company &&
-      navigation.navigate('JobPreview', { job: { postedAt: null, applicantCount: 0, ...job, ...fields, company } }),
-    showFirstError,
-  );
 
   return (
     <Screen

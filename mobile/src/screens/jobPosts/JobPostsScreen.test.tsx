@@ -1,15 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { createCompany, createJob } from '../../../test/fixtures';
-import { createPendingReply, mockCompanyJobs } from '../../../test/recruiterFixtures';
-import {
-  advanceTime,
-  api,
-  getLastSnackbar,
-  getRequestBodies,
-  pressControl,
-  renderSignedInApp,
-  services,
-} from '../../../test/testApp';
+import { pressControl } from '../../../test/interactions';
+import { createDeferredReply, getRequestBodies, mockCompanyJobs } from '../../../test/requests';
+import { advanceTime, api, getLastSnackbar, renderSignedInApp, services } from '../../../test/testApp';
 
 async function openJobActions(fields = {}) {
   const job = createJob(fields);
@@ -23,7 +16,7 @@ it('keeps the counts while another segment loads', async () => {
   mockCompanyJobs([createJob()]);
   await renderSignedInApp({ role: 'recruiter' });
   await screen.findByText('Platform Engineer');
-  api.onGet('/company/jobs').reply(createPendingReply);
+  api.onGet('/company/jobs').reply(createDeferredReply().handleRequest);
 
   await pressControl('Drafts · 0', 'tab');
 
@@ -80,11 +73,17 @@ it('deletes a draft', async () => {
   expect(await screen.findByText('No drafts')).toBeOnTheScreen();
 });
 
-it('gives the reason for a removal, and neither Edit nor Reopen', async () => {
-  await openJobActions({ status: 'closed', removed: true, removalReason: 'Asks for a fee.' });
+it('offers neither Edit nor Reopen for a removed job', async () => {
+  await openJobActions({ status: 'closed', removed: true });
   await screen.findByRole('button', { name: 'Preview' });
 
   expect(screen.queryByRole('button', { name: /^(Edit|Reopen job)$/ })).not.toBeOnTheScreen();
+});
+
+it('gives the reason for a removal', async () => {
+  await openJobActions({ status: 'closed', removed: true, removalReason: 'Asks for a fee.' });
+
   await pressControl('Close');
+
   expect(await screen.findByText('Removed by Mauka: Asks for a fee.')).toBeOnTheScreen();
 });

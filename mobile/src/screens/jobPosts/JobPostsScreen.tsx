@@ -6,6 +6,7 @@ import type { CompanyJob, JobStatus } from '../../api/generated';
 import { Button } from '../../components/base/Button';
 import { Column } from '../../components/base/Layout';
 import { SegmentedControl } from '../../components/base/SegmentedControl';
+import { SuspensionNotice } from '../../components/companies/SuspensionNotice';
 import { TabHeader } from '../../components/screen/Header';
 import { Screen } from '../../components/screen/Screen';
 import { EmptyState } from '../../components/states/EmptyState';
@@ -15,7 +16,6 @@ import { useCompanyJobs } from '../../data/jobPosts';
 import { joinFacts } from '../../lib/text';
 import type { TabParamList } from '../../navigation/routes';
 import { spacing } from '../../theme';
-import { SuspensionNotice } from '../company/SuspensionNotice';
 import { JobActionsSheet } from './JobActionsSheet';
 import { JobPostCard } from './JobPostCard';
 

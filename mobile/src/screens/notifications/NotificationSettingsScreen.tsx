@@ -3,12 +3,13 @@ import { Caption } from '../../components/base/AppText';
 import type { IconName } from '../../components/base/Icon';
 import { Menu, MenuRow } from '../../components/base/Menu';
 import { Toggle } from '../../components/forms/Toggle';
+import { PushPermissionNotice } from '../../components/notifications/PushPermissionNotice';
 import { BackHeader } from '../../components/screen/Header';
 import { Screen } from '../../components/screen/Screen';
 import { QueryContent } from '../../components/states/QueryContent';
 import { ListSkeleton } from '../../components/states/Skeleton';
+import { useSubmit } from '../../data/client/useSubmit';
 import { useNotificationSettings, useUpdateNotificationSettings } from '../../data/notifications';
-import { PushPermissionNotice } from './PushPermissionNotice';
 
 interface Setting {
   name: keyof NotificationSettings;
@@ -51,6 +52,7 @@ export function NotificationSettingsScreen(): React.JSX.Element {
 
 function SettingRow({ name, isEnabled, ...rowProps }: Setting & { isEnabled: boolean }): React.JSX.Element {
   const updateSettings = useUpdateNotificationSettings();
+  const setEnabled = useSubmit((value: boolean) => updateSettings.mutateAsync({ [name]: value }));
   const pendingValue = updateSettings.isPending ? updateSettings.variables[name] : undefined;
   return (
     <MenuRow {...rowProps}>
@@ -58,7 +60,7 @@ function SettingRow({ name, isEnabled, ...rowProps }: Setting & { isEnabled: boo
         label={rowProps.title}
         value={pendingValue ?? isEnabled}
         offlineMessage="Connect to change this setting"
-        onChange={(value) => updateSettings.mutate({ [name]: value })}
+        onChange={setEnabled}
       />
     </MenuRow>
   );

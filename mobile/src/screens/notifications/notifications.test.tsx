@@ -1,14 +1,19 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { NOTIFICATION_SETTINGS } from '../../../test/alertFixtures';
-import { createApplication, createApplicationPage, createJob, createPage, TIMESTAMP } from '../../../test/fixtures';
+import {
+  createApplication,
+  createApplicationPage,
+  createJob,
+  createPage,
+  NOTIFICATION_SETTINGS,
+  TIMESTAMP,
+} from '../../../test/fixtures';
+import { enterText, openTab, pressControl, pullToRefresh } from '../../../test/interactions';
+import { createDeferredReply, getRequestBodies } from '../../../test/requests';
 import {
   advanceTime,
   api,
-  enterText,
   getLastSnackbar,
-  getRequestBodies,
-  pressControl,
   renderSignedInApp,
   returnToForeground,
   services,
@@ -35,7 +40,7 @@ beforeEach(() => {
   api.onPost('/notifications/read').reply(204);
 });
 
-function stubInbox({ kind, jobId = null, applicationId = null }, read = false) {
+function mockInbox({ kind, jobId = null, applicationId = null }, read = false) {
   const notification = {
     id: 'notification-1',
     title: 'An update',
@@ -57,7 +62,7 @@ async function receivePush(push) {
 
 describe('the inbox', () => {
   it.each(DESTINATIONS)('opens the %s of an entry and marks the entry as read', async (_name, data, expectedText) => {
-    stubInbox(data);
+    mockInbox(data);
     await renderSignedInApp();
     await pressControl('Inbox, 1 unread');
 
@@ -68,11 +73,11 @@ describe('the inbox', () => {
   });
 
   it('marks all entries as read', async () => {
-    stubInbox(JOB_PUSH);
+    mockInbox(JOB_PUSH);
     await renderSignedInApp();
     await pressControl('Inbox, 1 unread');
     await screen.findByLabelText('Unread');
-    stubInbox(JOB_PUSH, true);
+    mockInbox(JOB_PUSH, true);
 
     await pressControl('Mark all as read');
 
@@ -125,7 +130,7 @@ describe('a push', () => {
   it('only updates the unread count when it is not tapped', async () => {
     await renderSignedInApp();
     await advanceTime();
-    stubInbox(JOB_PUSH);
+    mockInbox(JOB_PUSH);
 
     await receivePush({ data: JOB_PUSH, wasTapped: false });
 
@@ -134,7 +139,7 @@ describe('a push', () => {
 
   it('refreshes the list of applications after a status change', async () => {
     await renderSignedInApp();
-    await pressControl('Applications', /button|tab/);
+    await openTab('Applications');
     await advanceTime();
     api.onGet('/applications').reply(200, createApplicationPage([createApplication({ status: 'shortlisted' })]));
 
@@ -202,9 +207,8 @@ describe('device registration', () => {
 
 describe('notification settings', () => {
   async function openSettings() {
-    api.onGet('/account/notification-settings').reply(200, NOTIFICATION_SETTINGS);
     await renderSignedInApp();
-    await pressControl('Profile', /button|tab/);
+    await openTab('Profile');
     await pressControl(/^Notifications/);
   }
 
@@ -221,6 +225,20 @@ describe('notification settings', () => {
 
     expect(screen.getByRole('switch', { checked: false })).toHaveAccessibleName(name);
     expect(getRequestBodies('put', '/account/notification-settings')).toEqual([{ [field]: false }]);
+  });
+
+  it('keeps a change when an older refresh arrives after it', async () => {
+    api.onPut('/account/notification-settings').reply(200);
+    await openSettings();
+    await screen.findByText('Alert pushes');
+    const refreshReply = createDeferredReply();
+    api.onGet('/account/notification-settings').reply(refreshReply.handleRequest);
+    await pullToRefresh();
+
+    await pressControl('Alert pushes', 'switch');
+    await refreshReply.sendResponse(200, NOTIFICATION_SETTINGS);
+
+    expect(screen.getByRole('switch', { name: 'Alert pushes' })).not.toBeChecked();
   });
 
   it('restores a switch whose change fails', async () => {

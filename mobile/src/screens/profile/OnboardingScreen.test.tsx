@@ -1,24 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
-import {
-  createBlankProfile,
-  createDeferredReply,
-  createPickedFile,
-  restartApp,
-  selectOption,
-} from '../../../test/accountFixtures';
-import { createProfile } from '../../../test/fixtures';
-import {
-  advanceTime,
-  api,
-  enterText,
-  getLastSnackbar,
-  getRequestBodies,
-  pressControl,
-  renderSignedInApp,
-  services,
-} from '../../../test/testApp';
+import { createBlankProfile, createPickedFile, createProfile } from '../../../test/fixtures';
+import { enterText, pressControl, pressSnackbarAction, selectOption } from '../../../test/interactions';
+import { createDeferredReply, getRequestBodies } from '../../../test/requests';
+import { advanceTime, api, renderSignedInApp, restartApp, services } from '../../../test/testApp';
 import { PhotoAccessDeniedError } from '../../services/filePicker';
 
 async function openStep(onboardingStep, fields = {}) {
@@ -58,7 +44,7 @@ describe('moving between steps', () => {
   it('stays on the earlier step when a slow save finishes after Back', async () => {
     const save = createDeferredReply();
     await openStep(3, { skills: ['Java'] });
-    api.onPut('/profile').reply(save.reply);
+    api.onPut('/profile').reply(save.handleRequest);
     await pressControl('Continue');
 
     await pressControl('Back');
@@ -84,7 +70,7 @@ describe('moving between steps', () => {
     await advanceTime();
     api.onPut('/profile').reply(200, createBlankProfile());
 
-    await act(async () => getLastSnackbar().action.onPress());
+    await pressSnackbarAction();
 
     expect(await screen.findByText('Step 4 of 4')).toBeOnTheScreen();
   });
@@ -219,7 +205,7 @@ describe('preferences', () => {
 
   it('cannot finish while the résumé is uploading', async () => {
     services.filePicker.pickPdf.mockResolvedValue(createPickedFile('Asha.pdf'));
-    api.onPut('/profile/resume').reply(createDeferredReply().reply);
+    api.onPut('/profile/resume').reply(createDeferredReply().handleRequest);
     await openStep(4);
 
     await pressControl('Upload your résumé');

@@ -7,15 +7,16 @@ import type { Profile } from '../../api/generated';
 import { Caption } from '../../components/base/AppText';
 import { Button } from '../../components/base/Button';
 import { IconButton } from '../../components/base/IconButton';
+import { PageHeading } from '../../components/base/PageHeading';
 import { StepBar } from '../../components/base/Progress';
-import { PageHeading } from '../../components/base/Section';
 import { Field } from '../../components/forms/Field';
 import { Fieldset } from '../../components/forms/Fieldset';
-import { ResumeField } from '../../components/resume/ResumeField';
+import { ResumeField } from '../../components/profile/ResumeField';
 import { ActionBar } from '../../components/screen/ActionBar';
 import { HeaderBar } from '../../components/screen/Header';
 import { Screen } from '../../components/screen/Screen';
 import { ScrollContent } from '../../components/screen/ScrollContent';
+import { useSubmit } from '../../data/client/useSubmit';
 import { useUpdateProfile } from '../../data/profile';
 import { useIsUploadingResume } from '../../data/resume';
 import { useAndroidBack } from '../../hooks/useAndroidBack';
@@ -23,7 +24,7 @@ import { useServerErrors } from '../../hooks/useServerErrors';
 import { readAccountValue, writeAccountValue } from '../../lib/accountStorage';
 import { spacing } from '../../theme';
 import { SignOutButton } from '../account/SignOutButton';
-import { type ProfileValues, profileValuesSchema, toProfileChanges, toProfileValues } from './profileForm';
+import { type ProfileValues, profileValuesSchema, toProfileValues } from './profileForm';
 import { PROFILE_SECTIONS } from './profileSections';
 
 const STEPS = Object.values(PROFILE_SECTIONS);
@@ -61,7 +62,11 @@ function OnboardingSteps({ initialDraft }: { initialDraft: OnboardingDraft }): R
     errors: useServerErrors(updateProfile.error),
   });
 
-  const { getValues, subscribe } = form;
+  const { getValues, reset, subscribe } = form;
+
+  // Each step starts as not submitted, so that it shows no error while the seeker is still typing.
+  useEffect(() => reset(undefined, { keepValues: true }), [reset, stepNumber]);
+
   useEffect(() => {
     const saveDraft = (values: ProfileValues): void =>
       void writeAccountValue('onboardingDraft', { stepNumber, values });
@@ -69,25 +74,18 @@ function OnboardingSteps({ initialDraft }: { initialDraft: OnboardingDraft }): R
     return subscribe({ formState: { values: true }, callback: ({ values }) => saveDraft(values) });
   }, [getValues, stepNumber, subscribe]);
 
-  const openStep = (nextStepNumber: number): void => {
-    // Detaches a save that is still running, whose success would change the step again.
-    updateProfile.reset();
-    form.reset(undefined, { keepValues: true });
-    setStepNumber(nextStepNumber);
-  };
-  const openPreviousStep = stepNumber > 1 ? () => openStep(stepNumber - 1) : undefined;
+  const openPreviousStep = stepNumber > 1 ? () => setStepNumber(stepNumber - 1) : undefined;
   useAndroidBack(openPreviousStep);
 
-  const saveStep = form.handleSubmit(() => {
-    const onboardingStep = isLastStep ? stepNumber : stepNumber + 1;
-    updateProfile.mutate(
-      {
-        getChanges: () => ({ ...toProfileChanges(schema, getValues()), onboardingStep }),
-        completesOnboarding: isLastStep,
-      },
-      { onSuccess: () => openStep(onboardingStep) },
-    );
-  });
+  const saveStep = useSubmit(
+    form.handleSubmit(async (changes) => {
+      const onboardingStep = isLastStep ? stepNumber : stepNumber + 1;
+      await updateProfile.mutateAsync({ ...changes, onboardingStep, completesOnboarding: isLastStep });
+      // The seeker may have gone back during the request.
+      setStepNumber((currentNumber) => (currentNumber === stepNumber ? onboardingStep : currentNumber));
+    }),
+    { hasInlineFieldErrors: true },
+  );
 
   const header = (
     <HeaderBar>

@@ -1,17 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
-import { createDeferredReply, createPickedFile, openTab } from '../../../test/accountFixtures';
-import { createProfile } from '../../../test/fixtures';
-import {
-  advanceTime,
-  api,
-  enterText,
-  getLastSnackbar,
-  getRequestBodies,
-  pressControl,
-  renderSignedInApp,
-  services,
-  setOnline,
-} from '../../../test/testApp';
+import { createPickedFile, createProfile } from '../../../test/fixtures';
+import { enterText, openTab, pressControl, pressSnackbarAction } from '../../../test/interactions';
+import { createDeferredReply, getRequestBodies } from '../../../test/requests';
+import { advanceTime, api, getLastSnackbar, renderSignedInApp, services, setOnline } from '../../../test/testApp';
 
 async function openSection(title) {
   await renderSignedInApp();
@@ -67,7 +58,7 @@ describe('editing a section', () => {
     await submitFailingSave();
     await enterText('Full name', 'Asha Rao');
 
-    await act(async () => getLastSnackbar().action.onPress());
+    await pressSnackbarAction();
 
     expect(getRequestBodies('put', '/profile').map(({ name }) => name)).toEqual(['Asha R', 'Asha Rao']);
   });
@@ -76,14 +67,14 @@ describe('editing a section', () => {
     await submitFailingSave();
     await enterText('Full name', '');
 
-    await act(async () => getLastSnackbar().action.onPress());
+    await pressSnackbarAction();
 
-    expect(getLastSnackbar()).toEqual({ text: 'Enter your name.' });
+    expect(screen.getByRole('alert')).toHaveTextContent('Enter your name.');
     expect(getRequestBodies('put', '/profile')).toHaveLength(1);
   });
 
   it('blocks edits while a save is pending', async () => {
-    api.onPut('/profile').reply(createDeferredReply().reply);
+    api.onPut('/profile').reply(createDeferredReply().handleRequest);
     await openSection('Job preferences');
     await pressControl('Save');
     await advanceTime();
@@ -145,19 +136,34 @@ describe('editing a section', () => {
 });
 
 describe('the résumé', () => {
-  async function replaceResume() {
-    services.filePicker.pickPdf.mockResolvedValueOnce(createPickedFile('New.pdf'));
+  async function replaceResume(fileFields = {}) {
+    services.filePicker.pickPdf.mockResolvedValueOnce(createPickedFile('New.pdf', fileFields));
     await openSection('Résumé');
     await pressControl('Replace résumé');
   }
 
   it('shows the progress of an upload', async () => {
-    api.onPut('/profile/resume').reply(createDeferredReply().reply);
+    api.onPut('/profile/resume').reply(createDeferredReply().handleRequest);
     await replaceResume();
 
     await act(async () => api.history.put.at(-1).onUploadProgress({ progress: 0.4 }));
 
     expect(await screen.findByRole('progressbar', { name: 'Uploading résumé' })).toHaveAccessibilityValue({ now: 40 });
+  });
+
+  it('refuses a file over 5 MB without uploading it', async () => {
+    await replaceResume({ sizeBytes: 5_242_881 });
+
+    expect(await screen.findByText('The résumé must be a PDF of 5 MB or less.')).toBeOnTheScreen();
+    expect(api.history.put.map(({ url }) => url)).not.toContain('/profile/resume');
+  });
+
+  it('uploads a file of exactly 5 MB', async () => {
+    api.onPut('/profile/resume').reply(200, createProfile({ resumeFileName: 'New.pdf' }));
+
+    await replaceResume({ sizeBytes: 5_242_880 });
+
+    expect(await screen.findByText('New.pdf')).toBeOnTheScreen();
   });
 
   it('retries a failed upload without picking the file again', async () => {
@@ -182,7 +188,7 @@ describe('the résumé', () => {
 
   it('reports an upload that fails after its screen has closed', async () => {
     const upload = createDeferredReply();
-    api.onPut('/profile/resume').reply(upload.reply);
+    api.onPut('/profile/resume').reply(upload.handleRequest);
     await replaceResume();
     await pressControl('Back');
 

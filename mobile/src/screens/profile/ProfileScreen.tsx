@@ -7,7 +7,7 @@ import { Row } from '../../components/base/Layout';
 import { Menu, MenuButton } from '../../components/base/Menu';
 import { ProgressBar } from '../../components/base/Progress';
 import { TextButton } from '../../components/base/TextButton';
-import { PersonHeading } from '../../components/jobs/PersonHeading';
+import { PersonHeading } from '../../components/profile/PersonHeading';
 import { TabHeader } from '../../components/screen/Header';
 import { Screen } from '../../components/screen/Screen';
 import { QueryContent } from '../../components/states/QueryContent';

@@ -1,5 +1,5 @@
 import { Notice } from '../../components/base/Notice';
-import { ResumeField } from '../../components/resume/ResumeField';
+import { ResumeField } from '../../components/profile/ResumeField';
 import { BackHeader } from '../../components/screen/Header';
 import { Screen } from '../../components/screen/Screen';
 import { ScrollContent } from '../../components/screen/ScrollContent';

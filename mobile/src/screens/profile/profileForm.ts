@@ -1,6 +1,5 @@
 import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
-import { ApiError } from '../../api/apiError';
 import { Domain, type Profile, type UpdateProfileRequest } from '../../api/generated';
 import { salaryInputSchema } from '../../lib/salaryInput';
 import { mergeTypedSkills } from '../../lib/skillInput';
@@ -47,15 +46,6 @@ export function toProfileValues(profile: Profile): ProfileValues {
     skillText: '',
     expectedSalaryLpa: String(profile.expectedSalaryLpa ?? ''),
   });
-}
-
-/** Throws the validation messages as a refusal. */
-export function toProfileChanges(schema: SectionSchema, values: ProfileValues): UpdateProfileRequest {
-  const { data, error } = schema.safeParse(values);
-  if (error) {
-    throw new ApiError(error.issues.map(({ message }) => message).join(' '), 'refused');
-  }
-  return data;
 }
 
 export const basicsSchema: SectionSchema = profileValuesSchema

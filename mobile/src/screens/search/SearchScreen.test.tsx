@@ -1,7 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { createJob } from '../../../test/fixtures';
-import { createDeferredReply, createJobs, createSearchPage, getRequestParams } from '../../../test/jobFixtures';
-import { advanceTime, api, enterText, pressControl, renderSignedInApp, setOnline } from '../../../test/testApp';
+import { createJob, createJobs, createSearchPage } from '../../../test/fixtures';
+import { enterText, pressControl } from '../../../test/interactions';
+import { createDeferredReply, getRequestParams } from '../../../test/requests';
+import { advanceTime, api, renderSignedInApp, setOnline } from '../../../test/testApp';
 import * as pagedListModule from '../../components/states/PagedList';
 
 const SEARCH_LABEL = 'Skill, role or company';

@@ -7,6 +7,7 @@ import { ScrollContent } from '../../components/screen/ScrollContent';
 import { useProfile } from '../../data/profile';
 import { useRecentSearches } from '../../data/recentSearches';
 import { useSkillSuggestions } from '../../data/skills';
+import { excludeSkills } from '../../lib/skillInput';
 
 const MAX_SKILL_CHIP_COUNT = 10;
 
@@ -14,7 +15,7 @@ const MAX_SKILL_CHIP_COUNT = 10;
 export function SearchSuggestions({ onSearch }: { onSearch: (keyword: string | null) => void }): React.JSX.Element {
   const { keywords: recentKeywords, clearKeywords } = useRecentSearches();
   const ownSkills = useProfile().data?.skills ?? [];
-  const popularSkills = useSkillSuggestions('').data?.items.filter((skill) => !ownSkills.includes(skill)) ?? [];
+  const popularSkills = excludeSkills(useSkillSuggestions('').data?.items ?? [], ownSkills);
 
   const renderChips = (keywords: string[], icon?: IconName): React.JSX.Element => (
     <ChipGroup>

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { noop } from 'es-toolkit';
 import { createProfile } from '../../../test/fixtures';
-import { api, pressControl, renderApp, renderSignedInApp, services } from '../../../test/testApp';
+import { pressControl } from '../../../test/interactions';
+import { api, renderApp, renderSignedInApp, services } from '../../../test/testApp';
 
 describe('starting the app', () => {
   it('discards a token that outlived a reinstall', async () => {

@@ -29,6 +29,12 @@ describe('pickPdf', () => {
     expect(await nativeFilePicker.pickPdf()).toBeNull();
   });
 
+  it('reports the size', async () => {
+    getDocumentAsync.mockResolvedValue({ assets: [{ uri: 'file:///cache/1.pdf', name: 'Asha.pdf', size: 1_024 }] });
+
+    expect((await nativeFilePicker.pickPdf()).sizeBytes).toBe(1_024);
+  });
+
   it('keeps a file name in Devanagari', async () => {
     const asset = { uri: 'file:///cache/1.pdf', name: 'रिज़्यूमे (1).PDF' };
     getDocumentAsync.mockResolvedValue({ assets: [asset] });

@@ -11,7 +11,7 @@ export const nativeFilePicker: FilePicker = {
   async pickPdf() {
     const type = 'application/pdf';
     const asset = (await getDocumentAsync({ type })).assets?.[0];
-    return asset ? createPickedFile(asset.uri, asset.name, type) : null;
+    return asset ? { ...createPickedFile(asset.uri, asset.name, type), sizeBytes: asset.size } : null;
   },
 
   async pickImage() {
@@ -21,17 +21,17 @@ export const nativeFilePicker: FilePicker = {
       throw isDenied ? new PhotoAccessDeniedError(error.message) : error;
     });
     const asset = result.assets?.[0];
-    return asset ? shrinkImage(asset) : null;
+    return asset ? resizeImage(asset) : null;
   },
 
   async getPendingImage() {
     const result = await getPendingResultAsync();
     const asset = result && 'assets' in result ? result.assets?.[0] : undefined;
-    return asset ? shrinkImage(asset) : null;
+    return asset ? resizeImage(asset) : null;
   },
 };
 
-async function shrinkImage({ uri, width, height, mimeType }: ImagePickerAsset): Promise<PickedFile> {
+async function resizeImage({ uri, width, height, mimeType }: ImagePickerAsset): Promise<PickedFile> {
   const context = ImageManipulator.manipulate(uri);
   if (Math.max(width, height) > MAX_IMAGE_SIZE_PIXELS) {
     context.resize(width > height ? { width: MAX_IMAGE_SIZE_PIXELS } : { height: MAX_IMAGE_SIZE_PIXELS });

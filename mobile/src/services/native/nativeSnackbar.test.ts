@@ -3,7 +3,7 @@ import { Snackbar } from 'react-native-snackbar';
 import { sizes } from '../../theme';
 import { nativeSnackbar } from './nativeSnackbar';
 
-jest.mock('react-native-snackbar', () => ({ Snackbar: { LENGTH_LONG: 0, show: jest.fn() } }));
+jest.mock('react-native-snackbar', () => ({ Snackbar: { LENGTH_LONG: 0, show: jest.fn(), dismiss: jest.fn() } }));
 
 it('shows an action for 8 seconds', () => {
   const onPress = jest.fn();
@@ -27,4 +27,15 @@ it('announces the text on iOS only', () => {
 
   const announcements = AccessibilityInfo.announceForAccessibility.mock.calls.flat();
   expect(announcements).toEqual(Platform.select({ ios: ['Saved.'], android: [] }));
+});
+
+it.each([
+  ['hides a message with an action', { label: 'Retry', onPress: jest.fn() }, 1],
+  ['leaves a message without an action', undefined, 0],
+])('dismissAction %s', (_description, action, expectedCallCount) => {
+  nativeSnackbar.showMessage({ text: 'That failed.', action });
+
+  nativeSnackbar.dismissAction();
+
+  expect(Snackbar.dismiss).toHaveBeenCalledTimes(expectedCallCount);
 });

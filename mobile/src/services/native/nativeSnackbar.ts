@@ -7,8 +7,11 @@ import type { Snackbar } from '../services';
 const ACTION_DURATION_MS = 8_000;
 const MAX_LINE_COUNT = 4;
 
+let hasAction = false;
+
 export const nativeSnackbar: Snackbar = {
   showMessage({ text, action }) {
+    hasAction = action !== undefined;
     NativeSnackbar.show({
       text,
       numberOfLines: MAX_LINE_COUNT,
@@ -22,6 +25,13 @@ export const nativeSnackbar: Snackbar = {
     // Android's snackbar announces itself.
     if (Platform.OS === 'ios') {
       AccessibilityInfo.announceForAccessibility(text);
+    }
+  },
+
+  dismissAction() {
+    if (hasAction) {
+      hasAction = false;
+      NativeSnackbar.dismiss();
     }
   },
 };

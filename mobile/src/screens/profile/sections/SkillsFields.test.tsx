@@ -1,16 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
-import { createBlankProfile, createDeferredReply, createPickedFile } from '../../../../test/accountFixtures';
-import { createPage } from '../../../../test/fixtures';
-import {
-  advanceTime,
-  api,
-  enterText,
-  getRequestBodies,
-  pressControl,
-  renderSignedInApp,
-  services,
-} from '../../../../test/testApp';
+import { createBlankProfile, createPage, createPickedFile } from '../../../../test/fixtures';
+import { enterText, pressControl } from '../../../../test/interactions';
+import { createDeferredReply, getRequestBodies } from '../../../../test/requests';
+import { advanceTime, api, renderSignedInApp, services } from '../../../../test/testApp';
 
 async function openSkillsStep(fields = {}) {
   api.onGet('/profile').reply(200, createBlankProfile({ onboardingStep: 3, ...fields }));
@@ -63,7 +56,7 @@ describe('typing skills', () => {
 
   it('does not restore a skill that was removed during its lookup', async () => {
     const lookup = createDeferredReply();
-    api.onGet('/skills').reply(lookup.reply);
+    api.onGet('/skills').reply(({ params }) => (params.query ? lookup.handleRequest() : [200, createPage()]));
     await openSkillsStep({ skills: ['Java'] });
     await submitSkillText('reactjs');
 

@@ -3,12 +3,12 @@ import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { formatResponseTime } from '../../lib/jobFormats';
 import { formatCompanySize } from '../../lib/labels';
 import { formatWebAddress } from '../../lib/urls';
-import { AppText, Caption } from '../base/AppText';
+import { Caption } from '../base/AppText';
 import { Card } from '../base/Card';
-import { Column, layoutStyles, Row } from '../base/Layout';
+import { layoutStyles, Row } from '../base/Layout';
 import { Menu, MenuButton } from '../base/Menu';
 import { Stat } from '../base/Stat';
-import { CompanyAvatar, PremiumTag } from './CompanyParts';
+import { CompanyHeading } from './CompanyHeading';
 
 type ResponseStats = Pick<Company, 'responseRate' | 'medianResponseDays'>;
 
@@ -22,18 +22,9 @@ export function CompanyOverview({
 
   return (
     <>
-      <Row gap="md">
-        <CompanyAvatar company={company} size={64} />
-        <Column gap="xs" isFlexible>
-          <AppText variant="header" role="heading">
-            {company.name}
-          </AppText>
-          <Row wraps>
-            <Caption>{formatCompanySize(company.size)}</Caption>
-            <PremiumTag company={company} />
-          </Row>
-        </Column>
-      </Row>
+      <CompanyHeading company={company} title={company.name} logoSize={64}>
+        <Caption>{formatCompanySize(company.size)}</Caption>
+      </CompanyHeading>
       {responseRate !== null && (
         <Row gap="md" align="stretch">
           <Card style={layoutStyles.flexible}>

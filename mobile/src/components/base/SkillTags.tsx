@@ -1,8 +1,8 @@
 import { sum } from 'es-toolkit';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { sizes, spacing } from '../../theme';
-import { layoutStyles, Row } from '../base/Layout';
-import { Tag } from '../base/Tag';
+import { layoutStyles, Row } from './Layout';
+import { Tag } from './Tag';
 
 /** Estimates in points, because measuring would render every card twice. A tag that is still too wide truncates. */
 const ESTIMATED_WIDTHS = { character: 6.5, padding: 22, checkmark: 16, countTag: 34 };

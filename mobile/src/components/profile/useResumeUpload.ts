@@ -17,11 +17,11 @@ export function useResumeUpload(onUploaded?: () => void): ResumeUpload {
   const [fraction, setFraction] = useState(0);
   const upload = useUploadResume(setFraction);
 
-  const isMounted = useRef(false);
+  const isMountedRef = useRef(false);
   useEffect(() => {
-    isMounted.current = true;
+    isMountedRef.current = true;
     return () => {
-      isMounted.current = false;
+      isMountedRef.current = false;
     };
   }, []);
 
@@ -32,7 +32,7 @@ export function useResumeUpload(onUploaded?: () => void): ResumeUpload {
 
     upload.mutateAsync(file, { onSuccess: () => onUploaded?.() }).catch((error: unknown) => {
       // An upload can outlast the screen that would show its error.
-      if (!isMounted.current) {
+      if (!isMountedRef.current) {
         snackbar.showMessage({
           text: `Your résumé wasn't uploaded. ${getErrorMessage(error)}`,
           action: isRefusal(error) ? undefined : { label: 'Retry', onPress: () => uploadFile(file) },

@@ -1,7 +1,7 @@
 import { Linking } from 'react-native';
-import { Notice } from '../../components/base/Notice';
-import { TextButton } from '../../components/base/TextButton';
 import { usePushPermission, useRequestPushPermission } from '../../data/push';
+import { Notice } from '../base/Notice';
+import { TextButton } from '../base/TextButton';
 
 /** Shows the way to allow pushes, unless they are allowed. */
 export function PushPermissionNotice(): React.JSX.Element | null {

@@ -7,13 +7,13 @@ jest.mock('react-native/Libraries/Network/RCTNetworking', () => ({
 globalThis.FormData = jest.requireActual('react-native/Libraries/Network/FormData').default;
 globalThis.XMLHttpRequest = jest.requireActual('react-native/Libraries/Network/XMLHttpRequest').default;
 const networking = jest.requireMock('react-native/Libraries/Network/RCTNetworking').default;
-const { downloadBytes, uploadFile } = jest.requireActual('../../api/fileTransfers');
-const api = jest.requireActual('../../api/apiClient').createApiClient('https://api.mauka.example');
+const { downloadBytes, uploadFile } = jest.requireActual('./fileTransfers');
+const api = jest.requireActual('./apiClient').createApiClient('https://api.mauka.example');
 
 const REQUEST_ID = 1;
 
 /** Answers the next request as the native networking module does. */
-function stubResponse(status, contentType, body) {
+function mockResponse(status, contentType, body) {
   networking.sendRequest.mockImplementation((...parameters) => {
     const listeners = Object.fromEntries(networking.addListener.mock.calls);
     const encoding = parameters.includes('base64') ? 'base64' : 'utf8';
@@ -26,7 +26,7 @@ function stubResponse(status, contentType, body) {
 
 it('uploads a file by its URI, with its name as a text part', async () => {
   const uploadPart = { uri: 'file:///cache/1.pdf', name: 'रिज़्यूमे (1).PDF', type: 'application/pdf' };
-  stubResponse(200, 'application/json', '{}');
+  mockResponse(200, 'application/json', '{}');
 
   await uploadFile(api, '/profile/resume', { ...uploadPart, uploadPart });
 
@@ -40,13 +40,13 @@ it('uploads a file by its URI, with its name as a text part', async () => {
 });
 
 it('downloads bytes that are not valid UTF-8 unchanged', async () => {
-  stubResponse(200, 'application/pdf', [0, 255, 128]);
+  mockResponse(200, 'application/pdf', [0, 255, 128]);
 
   expect([...(await downloadBytes(api, '/resumes/token'))]).toEqual([0, 255, 128]);
 });
 
 it("rejects a refused download with the server's message", async () => {
-  stubResponse(404, 'application/json; charset=utf-8', '{"message":"This résumé is no longer available."}');
+  mockResponse(404, 'application/json; charset=utf-8', '{"message":"This résumé is no longer available."}');
 
   await expect(downloadBytes(api, '/resumes/token')).rejects.toThrow('This résumé is no longer available.');
 });

@@ -1,4 +1,4 @@
-import { Notice } from '../../components/base/Notice';
+import { Notice } from '../base/Notice';
 
 export function SuspensionNotice(): React.JSX.Element {
   return (
