@@ -1,4 +1,5 @@
 import { describeJobFilter, EMPTY_JOB_FILTER, EMPTY_SEARCH_FILTER, listActiveFilters, toJobFilter } from './jobFilter';
+import { joinFacts } from './text';
 
 const FULL_FILTER = {
   keyword: 'payments',
@@ -47,7 +48,7 @@ describe('describeJobFilter', () => {
   it('takes the keyword as the title and the rest as the summary', () => {
     expect(describeJobFilter(FULL_FILTER)).toEqual({
       title: 'payments',
-      summary: 'Pune, Chennai, Work from home · Backend · Java · Kestrel · 2–5 yrs · ₹15+ LPA',
+      summary: joinFacts('Pune, Chennai, Work from home', 'Backend', 'Java', 'Kestrel', '2–5 yrs', '₹15+ LPA'),
     });
   });
 

@@ -26,9 +26,9 @@ it.each([
 });
 
 it.each([
-  [undefined, 'Chennai +2'],
-  [{ cities: ['Delhi', 'Pune'], remote: false }, 'Pune +2'],
-  [{ cities: ['Delhi'], remote: true }, 'Work from home +2'],
+  [undefined, 'Chennai\u00a0+2'],
+  [{ cities: ['Delhi', 'Pune'], remote: false }, 'Pune\u00a0+2'],
+  [{ cities: ['Delhi'], remote: true }, 'Work from home\u00a0+2'],
 ])('formatLocationSummary with the selection %j gives "%s"', (selectedLocations, expectedText) => {
   expect(formatLocationSummary({ cities: ['Chennai', 'Pune'], remote: true }, selectedLocations)).toBe(expectedText);
 });

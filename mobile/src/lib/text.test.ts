@@ -9,12 +9,20 @@ it.each([
 });
 
 it('joinFacts omits absent parts', () => {
-  expect(joinFacts('Pune', null, '', false, undefined, '3 yrs')).toBe('Pune · 3 yrs');
+  expect(joinFacts('Pune', null, '', false, undefined, 'Fresher')).toBe('Pune · Fresher');
+});
+
+it('joinFacts allows no line break inside a short part', () => {
+  expect(joinFacts('₹24 LPA', '3–6 yrs')).toBe('₹24\u00a0LPA · 3–\u20606\u00a0yrs');
+});
+
+it('joinFacts lets a long part wrap', () => {
+  expect(joinFacts('Senior Backend Engineer')).toBe('Senior Backend Engineer');
 });
 
 it('formatList counts the items beyond maxCount', () => {
   expect(formatList(['Java', 'AWS'], 2)).toBe('Java, AWS');
-  expect(formatList(['Java', 'AWS', 'SQL'], 2)).toBe('Java, AWS +1');
+  expect(formatList(['Java', 'AWS', 'SQL'], 2)).toBe('Java, AWS\u00a0+1');
 });
 
 it.each([

@@ -1,6 +1,6 @@
 import type { PropsWithChildren } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../theme';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { spacing, typography } from '../../theme';
 import { AppText, Caption } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { layoutStyles, Row } from './Layout';
@@ -13,9 +13,10 @@ interface FactProps {
 
 /** One line of a detail screen. */
 export function Fact({ icon, text }: FactProps): React.JSX.Element | null {
+  const { fontScale } = useWindowDimensions();
   return text ? (
     <Row align="flex-start">
-      <View style={styles.icon}>
+      <View style={[styles.icon, { height: typography.label.lineHeight * fontScale }]}>
         <Icon name={icon} size={17} />
       </View>
       <AppText variant="label" weight="regular" isFlexible>
@@ -40,6 +41,6 @@ export function CompactFacts({ children }: PropsWithChildren): React.JSX.Element
 }
 
 const styles = StyleSheet.create({
-  icon: { height: 20, justifyContent: 'center' },
+  icon: { justifyContent: 'center' },
   compactFacts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 10, rowGap: spacing.xs },
 });

@@ -37,7 +37,7 @@ export function MenuRow({ icon, tone, title, subtitle, children }: MenuRowProps)
         <AppText weight="medium" color={tone === 'error' ? 'error' : 'textPrimary'} numberOfLines={2}>
           {title}
         </AppText>
-        {subtitle ? <Caption numberOfLines={3}>{subtitle}</Caption> : null}
+        {subtitle ? <Caption>{subtitle}</Caption> : null}
       </Column>
       {children}
     </Row>

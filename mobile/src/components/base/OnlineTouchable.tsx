@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../context/ServicesContext';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -18,10 +18,17 @@ export function OnlineTouchable({ offlineMessage, ...touchableProps }: OnlineTou
   return (
     <Touchable
       {...touchableProps}
+      aria-disabled
+      // Pressable lets `disabled={false}` override `aria-disabled`.
+      disabled={undefined}
       accessibilityHint={offlineMessage}
       onPress={() => snackbar.showMessage({ text: offlineMessage })}
       style={[touchableProps.style, styles.unavailable]}
-    />
+    >
+      {touchableProps.children}
+      {/* Android sends no touch to a view that is announced as disabled, but still sends one to its children. */}
+      <View collapsable={false} style={StyleSheet.absoluteFill} />
+    </Touchable>
   );
 }
 

@@ -1,4 +1,5 @@
 import type { PropsWithChildren } from 'react';
+import { StyleSheet } from 'react-native';
 import type { CompanySummary } from '../../api/generated';
 import { AppText } from '../base/AppText';
 import { Column, Row } from '../base/Layout';
@@ -14,9 +15,9 @@ interface CompanyHeadingProps extends PropsWithChildren {
 /** The top of a company's page or of one of its jobs. `children` go below the title, before the premium tag. */
 export function CompanyHeading({ company, title, logoSize, children }: CompanyHeadingProps): React.JSX.Element {
   return (
-    <Row gap="md">
+    <Row gap="md" align="flex-start">
       <CompanyAvatar company={company} size={logoSize} />
-      <Column gap="xs" isFlexible>
+      <Column gap="xs" isFlexible style={styles.text}>
         <AppText variant="header" role="heading">
           {title}
         </AppText>
@@ -28,3 +29,5 @@ export function CompanyHeading({ company, title, logoSize, children }: CompanyHe
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ text: { alignSelf: 'center' } });

@@ -1,3 +1,4 @@
+import { upperFirst } from 'es-toolkit';
 import { memo } from 'react';
 import { View } from 'react-native';
 import type { MatchedJob } from '../../api/generated';
@@ -53,7 +54,9 @@ export const JobCard = memo(function JobCard({
         <Row wraps style={cardFooterStyles.footer}>
           {job.applicationId && <Tag label="Applied" tone="info" icon="checkmark-circle" isPill />}
           {job.status === 'closed' && <Tag label="Closed" tone="neutral" icon="lock-closed" isPill />}
-          <Caption>{joinFacts(postedAge, formatCount(job.applicantCount, 'applicant'))}</Caption>
+          <Caption>
+            {joinFacts(postedAge && upperFirst(postedAge), formatCount(job.applicantCount, 'applicant'))}
+          </Caption>
         </Row>
       </Card>
       <IconButton

@@ -13,6 +13,7 @@ import { Section } from '../base/Section';
 import { SkillTags } from '../base/SkillTags';
 import { TextButton } from '../base/TextButton';
 import { CompanyHeading } from '../companies/CompanyHeading';
+import { JobDescription } from './JobDescription';
 
 export type JobContent = Omit<Job, 'id' | 'companyId' | 'status'> & { company: Partial<Company> };
 
@@ -56,7 +57,7 @@ export function JobOverview({ job, matchedSkills = [], onOpenCompany, children }
       )}
       {job.description !== '' && (
         <Section title="About the role">
-          <AppText selectable>{job.description}</AppText>
+          <JobDescription description={job.description} />
         </Section>
       )}
     </>

@@ -17,7 +17,7 @@ export function PushPermissionNotice(): React.JSX.Element | null {
   }
   if (permission === 'undetermined') {
     return (
-      <Notice tone="info" icon="notifications-outline" text="Get pushes on this phone">
+      <Notice tone="info" icon="notifications-outline" text="Get notified on this phone">
         <TextButton label="Turn on" color="info" onPress={requestPermission} />
       </Notice>
     );

@@ -3,6 +3,7 @@ import { useProfile } from '../../data/profile';
 import { useDeleteResume, useOpenOwnResume } from '../../data/resume';
 import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { formatDay } from '../../lib/dates';
+import { joinFacts } from '../../lib/text';
 import type { Confirmation } from '../../services/services';
 import { spacing } from '../../theme';
 import { Column, Row } from '../base/Layout';
@@ -37,9 +38,10 @@ export function ResumeField({ onUploaded }: { onUploaded?: () => void }): React.
             icon="document-text"
             tone="success"
             title={profile.resumeFileName}
-            subtitle={
-              profile.resumeUploadedAt ? `Uploaded ${formatDay(profile.resumeUploadedAt)} · Tap to view` : 'Tap to view'
-            }
+            subtitle={joinFacts(
+              profile.resumeUploadedAt && `Uploaded ${formatDay(profile.resumeUploadedAt)}`,
+              'Tap to view',
+            )}
             offlineMessage={OFFLINE_MESSAGE}
             isBusy={openResume.isPending}
             onPress={openResume.mutate}

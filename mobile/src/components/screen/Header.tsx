@@ -50,7 +50,7 @@ export function BackButton(): React.JSX.Element {
 
 export function HeaderTitle({ title }: { title: string }): React.JSX.Element {
   return (
-    <AppText variant="header" role="heading" numberOfLines={1} isFlexible>
+    <AppText variant="header" role="heading" numberOfLines={2} isFlexible>
       {title}
     </AppText>
   );

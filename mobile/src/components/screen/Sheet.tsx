@@ -99,7 +99,7 @@ function PresentedSheet({
         {/* A layout effect unregisters the scroll view while its ref is still attached. */}
         <BottomSheetScrollView focusHook={useLayoutEffect} keyboardShouldPersistTaps="handled">
           <Row style={styles.header}>
-            <AppText variant="header" role="heading" isFlexible>
+            <AppText variant="header" role="heading" numberOfLines={2} isFlexible>
               {title}
             </AppText>
             {accessory}

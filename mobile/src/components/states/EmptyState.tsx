@@ -25,7 +25,7 @@ export function EmptyState({ icon, tone, title, message, children }: EmptyStateP
           {message}
         </AppText>
       </Column>
-      {children}
+      {children && <Column style={styles.action}>{children}</Column>}
     </Column>
   );
 }
@@ -33,4 +33,5 @@ export function EmptyState({ icon, tone, title, message, children }: EmptyStateP
 const styles = StyleSheet.create({
   container: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.lg, paddingVertical: spacing.xxl },
   title: { fontSize: 18, lineHeight: 24 },
+  action: { minWidth: 160, maxWidth: '100%', marginTop: spacing.xs },
 });

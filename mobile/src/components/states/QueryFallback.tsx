@@ -22,12 +22,7 @@ export function QueryFallback({ query, skeleton }: QueryFallbackProps): ReactNod
   }
   if (!isOnline) {
     return (
-      <EmptyState
-        icon="cloud-offline"
-        tone="warning"
-        title="No connection"
-        message="This will load by itself when you are back online."
-      />
+      <EmptyState icon="cloud-offline" tone="warning" title="No connection" message="This loads once you're online." />
     );
   }
   if (query.error) {

@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
+import { upperFirst } from 'es-toolkit';
 import type { AdminJob } from '../../api/generated';
 import { Caption } from '../../components/base/AppText';
 import { Card } from '../../components/base/Card';
 import { CardHeading } from '../../components/base/CardHeading';
 import { Icon } from '../../components/base/Icon';
 import { Row } from '../../components/base/Layout';
+import { Tag } from '../../components/base/Tag';
 import { CompanyAvatar } from '../../components/companies/CompanyAvatar';
 import { JobStatusTag } from '../../components/jobs/JobStatusTag';
 import { formatAge } from '../../lib/dates';
@@ -20,9 +22,10 @@ export function PostCard({ job }: { job: AdminJob }): React.JSX.Element {
       </CardHeading>
       <Row wraps>
         <JobStatusTag job={job} />
+        {job.company.suspended && <Tag label="Company suspended" tone="error" isPill />}
         <ReportCountTag count={job.openReportCount} />
         <Caption>
-          {joinFacts(job.postedAt && formatAge(job.postedAt), formatCount(job.applicantCount, 'applicant'))}
+          {joinFacts(job.postedAt && upperFirst(formatAge(job.postedAt)), formatCount(job.applicantCount, 'applicant'))}
         </Caption>
       </Row>
     </Card>

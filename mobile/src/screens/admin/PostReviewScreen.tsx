@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { JobReview } from '../../api/generated';
 import { Button } from '../../components/base/Button';
+import { Notice } from '../../components/base/Notice';
 import { MessageSheet } from '../../components/forms/MessageSheet';
 import { JobOverview } from '../../components/jobs/JobOverview';
 import { JobStatusTag } from '../../components/jobs/JobStatusTag';
@@ -46,6 +47,9 @@ export function PostReviewScreen({ navigation, route }: ScreenProps<'PostReview'
             job={job}
             onOpenCompany={() => navigation.navigate('CompanyReview', { companyId: job.companyId })}
           >
+            {job.company.suspended && (
+              <Notice tone="error" icon="ban-outline" text="The company is suspended, so this post is hidden." />
+            )}
             <RemovalNotice job={job} />
             <ModerationHistory reports={job.reports} actions={job.actions} />
           </JobOverview>

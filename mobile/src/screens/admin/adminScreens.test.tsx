@@ -129,6 +129,23 @@ describe('companies', () => {
 });
 
 describe('a post', () => {
+  it('is tagged in the list when its company is suspended', async () => {
+    mockJob({ company: createCompany({ suspended: true }) });
+    await renderSignedInApp({ role: 'admin' });
+
+    await openTab('Posts');
+
+    expect(await screen.findByText('Company suspended')).toBeOnTheScreen();
+  });
+
+  it('says in its review that its company is suspended', async () => {
+    mockJob({ company: createCompany({ suspended: true }) });
+
+    await openPostReview();
+
+    expect(screen.getByText('The company is suspended, so this post is hidden.')).toBeOnTheScreen();
+  });
+
   it('is not removed without a reason', async () => {
     await openPostReview();
 

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
 import type { Alert } from '../../api/generated';
 import { Card } from '../../components/base/Card';
 import { CardHeading } from '../../components/base/CardHeading';
@@ -28,24 +29,28 @@ export function AlertCard({ alert }: { alert: Alert }): React.JSX.Element {
           onChange={setActive}
         />
       </CardHeading>
-      <Row gap="md">
-        <Row isFlexible>
+      <Row gap="md" wraps>
+        <Row style={styles.channel}>
           <CompactFact
             icon={isActive ? 'paper-plane-outline' : 'pause-circle-outline'}
             text={isActive ? ALERT_CHANNEL_LABELS[alert.channel] : 'Paused'}
           />
         </Row>
-        <TextButton
-          label="View jobs"
-          aria-label={`View jobs for ${title}`}
-          onPress={() => navigation.navigate('Search', { filter: toJobFilter(alert) })}
-        />
-        <TextButton
-          label="Edit"
-          aria-label={`Edit ${title}`}
-          onPress={() => navigation.navigate('AlertEditor', { alert })}
-        />
+        <Row gap="md">
+          <TextButton
+            label="View jobs"
+            aria-label={`View jobs for ${title}`}
+            onPress={() => navigation.navigate('Search', { filter: toJobFilter(alert) })}
+          />
+          <TextButton
+            label="Edit"
+            aria-label={`Edit ${title}`}
+            onPress={() => navigation.navigate('AlertEditor', { alert })}
+          />
+        </Row>
       </Row>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ channel: { flexGrow: 1 } });

@@ -69,6 +69,14 @@ describe('the list', () => {
     expect(getLastSnackbar().action.label).toBe('Retry');
   });
 
+  it('announces its switch as disabled while offline', async () => {
+    await openAlerts();
+
+    await setOnline(false);
+
+    expect(await screen.findByRole('switch', { name: 'Java alert' })).toBeDisabled();
+  });
+
   it('sends no change while offline, and says why', async () => {
     await openAlerts();
     await setOnline(false);

@@ -6,7 +6,7 @@ import { Tag } from '../../components/base/Tag';
 import { TextButton } from '../../components/base/TextButton';
 import { type MembershipState, useMembership } from '../../data/membership';
 import { formatDate } from '../../lib/dates';
-import { createStylesHook, type Tone } from '../../theme';
+import { createStylesHook, spacing, type Tone } from '../../theme';
 import { MembershipActions } from './MembershipActions';
 
 export function MembershipCard(): React.JSX.Element {
@@ -27,7 +27,7 @@ export function MembershipCard(): React.JSX.Element {
       {membership && description ? (
         <>
           <AppText variant="header">{description.headline}</AppText>
-          <AppText variant="label" weight="regular">
+          <AppText variant="label" weight="regular" style={styles.detail}>
             {description.detail}
           </AppText>
           <MembershipActions membership={membership} />
@@ -90,4 +90,5 @@ function describeMembership({ status, expiresAt, hasPendingReceipt }: Membership
 
 const useStyles = createStylesHook(({ fills }) => ({
   card: { backgroundColor: fills.warning, borderColor: fills.warning },
+  detail: { marginBottom: spacing.xs },
 }));

@@ -8,6 +8,7 @@ import { Column, Row } from '../../components/base/Layout';
 import { Logo } from '../../components/base/Logo';
 import { MenuRow } from '../../components/base/Menu';
 import { TextField } from '../../components/forms/TextField';
+import { ActionBar } from '../../components/screen/ActionBar';
 import { Screen } from '../../components/screen/Screen';
 import { ScrollContent } from '../../components/screen/ScrollContent';
 import { useSendCode } from '../../data/account';
@@ -15,6 +16,8 @@ import { useSubmit } from '../../data/client/useSubmit';
 import type { ScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme';
 import { RetryNotice } from './RetryNotice';
+
+const MAX_HERO_FONT_SCALE = 1.2;
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): React.JSX.Element {
   const [email, setEmail] = useState('');
@@ -45,7 +48,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): React.JSX
             </AppText>
           </Row>
           <Column gap="md">
-            <AppText variant="hero" role="heading">
+            <AppText variant="hero" role="heading" maxFontSizeMultiplier={MAX_HERO_FONT_SCALE}>
               {'Tech jobs that fit,\nand why they do.'}
             </AppText>
             <AppText variant="title" weight="regular" color="textSecondary">
@@ -63,7 +66,9 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): React.JSX
             />
           </Column>
         </Column>
-        <Column gap="lg" style={styles.form}>
+      </ScrollContent>
+      <ActionBar>
+        <Column gap="md" isFlexible style={styles.form}>
           <TextField
             label="E-mail address"
             placeholder="you@example.com"
@@ -81,7 +86,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): React.JSX
           <RetryNotice error={sendCode.error} onRetry={submitEmail} />
           <Button label="Send code" isBusy={sendCode.isPending} onPress={submitEmail} />
         </Column>
-      </ScrollContent>
+      </ActionBar>
     </Screen>
   );
 }

@@ -25,7 +25,9 @@ export function JobPostCard({ job, onPress, onManage }: JobPostCardProps): React
       <Card gap="md" onPress={onPress}>
         <View style={styles.heading}>
           <CardHeading title={job.title} subtitle={joinFacts(formatLocations(job, 1), age)}>
-            <JobStatusTag job={job} />
+            <View style={styles.status}>
+              <JobStatusTag job={job} />
+            </View>
           </CardHeading>
         </View>
         <RemovalNotice job={job} />
@@ -53,5 +55,7 @@ export function JobPostCard({ job, onPress, onManage }: JobPostCardProps): React
 
 const styles = StyleSheet.create({
   heading: { paddingRight: spacing.xl },
+  // Level with the manage button, whatever the height of the heading.
+  status: { alignSelf: 'flex-start', height: sizes.touchTarget, justifyContent: 'center' },
   manageButton: { position: 'absolute', top: sizes.cardPadding, right: 0 },
 });

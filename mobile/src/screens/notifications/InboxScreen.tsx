@@ -1,9 +1,9 @@
 import { View } from 'react-native';
-import type { InboxNotification, NotificationKind } from '../../api/generated';
+import type { InboxNotification } from '../../api/generated';
 import { AppText, Caption } from '../../components/base/AppText';
 import { Button } from '../../components/base/Button';
 import { Card } from '../../components/base/Card';
-import { type IconName, IconTile } from '../../components/base/Icon';
+import { IconTile } from '../../components/base/Icon';
 import { IconButton } from '../../components/base/IconButton';
 import { Column, Row } from '../../components/base/Layout';
 import { BackHeader } from '../../components/screen/Header';
@@ -12,15 +12,11 @@ import { EmptyState } from '../../components/states/EmptyState';
 import { PagedList } from '../../components/states/PagedList';
 import { useMarkNotificationsRead, useNotifications, useUnreadCount } from '../../data/notifications';
 import { formatAge } from '../../lib/dates';
+import { FACT_SEPARATOR, joinFacts } from '../../lib/text';
 import type { ScreenProps } from '../../navigation/routes';
-import { createStylesHook, radius, type Tone } from '../../theme';
+import { createStylesHook, radius } from '../../theme';
+import { getNotificationIcon } from './notificationIcons';
 import { useOpenNotification } from './useOpenNotification';
-
-const ICONS_BY_KIND: Record<NotificationKind, { name: IconName; tone: Tone }> = {
-  status: { name: 'briefcase', tone: 'highlight' },
-  newJob: { name: 'flash', tone: 'warning' },
-  digest: { name: 'newspaper', tone: 'success' },
-};
 
 export function InboxScreen({ navigation }: ScreenProps<'Inbox'>): React.JSX.Element {
   const notificationsQuery = useNotifications();
@@ -78,10 +74,10 @@ function NotificationCard({
   return (
     <Card onPress={onPress}>
       <Row gap="md" align="flex-start">
-        <IconTile {...ICONS_BY_KIND[notification.kind]} />
+        <IconTile {...getNotificationIcon(notification)} />
         <Column isFlexible>
           <Row align="flex-start">
-            <AppText weight={notification.read ? 'regular' : 'semiBold'} numberOfLines={2} isFlexible>
+            <AppText weight={notification.read ? 'regular' : 'semiBold'} isFlexible>
               {notification.title}
             </AppText>
             <Row gap="xs" style={styles.age}>
@@ -90,7 +86,7 @@ function NotificationCard({
             </Row>
           </Row>
           <AppText variant="label" weight="regular" color="textSecondary" numberOfLines={2}>
-            {notification.body}
+            {joinFacts(...notification.body.split(FACT_SEPARATOR))}
           </AppText>
         </Column>
       </Row>

@@ -26,7 +26,7 @@ const SETTINGS: Setting[] = [
     subtitle: 'When a company responds',
   },
   { name: 'alertPushes', icon: 'flash', title: 'Alert pushes', subtitle: 'New jobs that match your alerts' },
-  { name: 'alertEmails', icon: 'mail', title: 'Alert e-mails', subtitle: 'The same jobs, by e-mail' },
+  { name: 'alertEmails', icon: 'mail', title: 'Alert e-mails', subtitle: 'The same jobs, in your mailbox' },
 ];
 
 export function NotificationSettingsScreen(): React.JSX.Element {

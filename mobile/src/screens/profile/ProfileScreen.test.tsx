@@ -63,6 +63,28 @@ describe('editing a section', () => {
     expect(getRequestBodies('put', '/profile').map(({ name }) => name)).toEqual(['Asha R', 'Asha Rao']);
   });
 
+  it('withdraws Retry when the edits are discarded', async () => {
+    await submitFailingSave();
+
+    await pressControl('Back');
+    await advanceTime();
+
+    expect(getLastSnackbar()).toBeUndefined();
+  });
+
+  it('reports without Retry a save that fails after the edits were discarded', async () => {
+    const save = createDeferredReply();
+    api.onPut('/profile').reply(save.handleRequest);
+    await openSection('Basic details');
+    await enterText('Full name', 'Asha R');
+    await pressControl('Save');
+    await pressControl('Back');
+
+    await save.sendResponse(503);
+
+    expect(getLastSnackbar()).toEqual({ text: 'Something went wrong on our side.' });
+  });
+
   it('refuses a retry when a later edit is invalid', async () => {
     await submitFailingSave();
     await enterText('Full name', '');

@@ -10,7 +10,7 @@ export function ContactFields({ form: { control, setFocus } }: ProfileFieldsProp
         label="Phone number"
         note="Optional"
         hint="Shown only to companies you apply to."
-        placeholder="98765 43210"
+        placeholder="e.g. 98765 43210"
         inputMode="tel"
         autoComplete="tel"
         returnKeyType="next"
