@@ -18,6 +18,9 @@ declareFlows(demoTest, {
     captureOfflineState,
   ],
   'admin-company': [
+    openAdmin,
+    tapControls(/open jobs? Premium/, 'Premium employer'),
+    captureState('revoke-dialog', 'Revoke premium?'),
     openReportedCompany,
     captureState('full', 'To review'),
     tapControls('Suspend company'),
@@ -51,6 +54,18 @@ declareFlows(demoTest, {
 });
 
 declareFlows(test, {
+  suspended: [
+    async ({ api, app }) => {
+      const { companyId } = await api.createJob();
+      const admin = await api.createAdmin();
+      await admin.fetchJson('PATCH', `/admin/companies/${companyId}`, { suspended: true });
+      await app.openAs(admin);
+    },
+    tapControls('Posts'),
+    captureState('admin-posts', 'Company suspended'),
+    tapControls(/^Backend Engineer/),
+    captureState('admin-post', 'The company is suspended'),
+  ],
   moderated: [
     async ({ api, app }) => {
       const job = await api.createJob({}, await api.createRecruiter());

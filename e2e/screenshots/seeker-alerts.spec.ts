@@ -37,7 +37,7 @@ declareFlows(demoTest, {
   ],
   digest: [
     captureFallbackStates('/notifications/:id/jobs', openSeeker, openDigest),
-    captureState('full', /\d applicants?$/),
+    captureState('full', /\d\sapplicants?$/),
     overrideResponse('/notifications/:id/jobs', { items: [], nextCursor: null }),
     openSeeker,
     openDigest,
@@ -79,7 +79,7 @@ declareFlows(test, {
   'push-permission': [
     async ({ api, app }) => app.openAs(await api.createSeeker(), { pushPermission: 'undetermined' }),
     tapControls('Alerts'),
-    captureState('undetermined', 'Get pushes on this phone'),
+    captureState('undetermined', 'Get notified on this phone'),
     tapControls('Turn on', "Don't allow"),
     captureState('denied', 'Notifications off; e-mail only'),
     tapControls('New alert'),

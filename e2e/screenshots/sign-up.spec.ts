@@ -98,7 +98,9 @@ declareFlows(test, {
   'company-setup': [
     async ({ api, app }) => app.openAs(await api.createAccount('recruiter')),
     captureState('empty', 'Set up your company'),
-    tapControls('Create company'),
+    tapControls('Not hiring? Start again'),
+    captureState('restart-dialog', 'Delete this recruiter account?'),
+    tapControls('Cancel', 'Create company'),
     captureState('invalid', 'Enter the company name.'),
     captureOfflineState,
   ],

@@ -12,7 +12,7 @@ test('acceptance check 6, one-tap apply: the job shows Applied, counts the appli
   await app.tapControls(/^Java Developer/, 'Apply');
 
   await expect(app.getControl('Applied')).toBeVisible();
-  await expect(app.getText(/\b1 applicant$/)).toBeVisible();
+  await expect(app.getText(/\b1\sapplicant$/)).toBeVisible();
   expect(await seeker.fetchJson('GET', `/jobs/${job.id}`)).toMatchObject({ applicantCount: job.applicantCount + 1 });
   await app.tapControls('Back', 'Applications');
   await expect(app.getControl(/^Java Developer.* Applied Updated/)).toBeVisible();

@@ -35,7 +35,12 @@ export async function captureVariants(page: Page, fileName: string, scrollTarget
     const { viewport, colorScheme } = variant;
     const filePath = `${viewport.width}x${viewport.height}-${colorScheme}/${fileName}.png`;
     await applyVariant(page, variant);
-    await scrollTarget?.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+    if (scrollTarget) {
+      await scrollTarget.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+      await page.evaluate(waitForStableLayout, STABLE_FRAME_COUNT);
+      await scrollTarget.scrollIntoViewIfNeeded();
+      await expect.soft(scrollTarget, `scroll target in ${filePath}`).toBeInViewport();
+    }
     await page.screenshot({ path: join(SCREENSHOTS_DIRECTORY, filePath) });
 
     if (viewport === PHONE_VIEWPORT) {

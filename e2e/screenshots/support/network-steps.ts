@@ -34,17 +34,22 @@ export function overrideResponse(path: string, fields: object): Step {
 
 export const restoreNetwork: Step = ({ page }) => page.unrouteAll();
 
+/** Applies from the next page load. Capturing a pending request in every variant can outlast the app's timeout. */
+const disableRequestTimeouts: Step = ({ page }) =>
+  page.addInitScript(() => void Object.defineProperty(XMLHttpRequest.prototype, 'timeout', { set: () => undefined }));
+
 /** Captures a screen while its request to `path` is pending, has failed and has no connection, then lets it load. */
 export function captureFallbackStates(path: string, ...stepsToScreen: Step[]): Step {
   const pendingRoutes: Route[] = [];
 
   return combineSteps(
+    disableRequestTimeouts,
     interceptRequests(path, (route) => pendingRoutes.push(route)),
     ...stepsToScreen,
     captureLoadingState,
     failRequests(path),
     () => Promise.all(pendingRoutes.map((route) => route.fulfill(SERVER_ERROR_RESPONSE))),
-    captureState('failed', "That didn't load"),
+    captureState('failed', 'Something went wrong on our side.'),
     ({ app }) => app.disconnectNetwork(),
     captureState('offline-uncached', 'No connection'),
     restoreNetwork,
