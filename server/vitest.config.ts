@@ -13,6 +13,8 @@ export default defineConfig({
           name: 'api',
           include: ['test/**/*.spec.ts'],
           globalSetup: 'test/support/global-setup.ts',
+          // The pinned AWS SDK supports Node 20, but announces that its later releases will not.
+          env: { AWS_SDK_JS_NODE_VERSION_SUPPORT_WARNING_DISABLED: 'true' },
           restoreMocks: true,
           testTimeout: API_TEST_TIMEOUT_MS,
           hookTimeout: API_TEST_TIMEOUT_MS,

@@ -244,6 +244,7 @@ CREATE TABLE "profiles" (
 	"resume_key" text,
 	"resume_file_name" text,
 	"resume_uploaded_at" timestamp (3) with time zone,
+	"resume_skills" text[],
 	"onboarding_step" integer DEFAULT 1 NOT NULL,
 	"onboarding_completed_at" timestamp (3) with time zone
 );

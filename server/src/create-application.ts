@@ -10,7 +10,7 @@ import type { Environment } from './config/environment.js';
 
 const MAX_JSON_BODY_SIZE = '100kb';
 
-export interface ApplicationOptions {
+interface ApplicationOptions {
   environment: Environment;
   adapters: Adapters;
   logger: NestApplicationOptions['logger'];
@@ -40,7 +40,8 @@ export async function createApplication(options: ApplicationOptions): Promise<Ne
     application.use(createRequestLogger(requestLog));
   }
   application.set('trust proxy', environment.TRUST_PROXY);
-  application.useSecurityHeaders();
+  // The pages load no subresources, and the directive would post the unsubscribe form to https when PUBLIC_URL is http.
+  application.useSecurityHeaders({ contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } } });
   application.useBodyParser('json', { limit: MAX_JSON_BODY_SIZE });
   return application;
 }

@@ -1,5 +1,4 @@
-import { randomUUID } from 'node:crypto';
-import type { NewFile } from '../../src/files/files.service.js';
+import { createResumeFile, type ResumeFile } from '../../src/profiles/resume-files.js';
 import { createPdf } from '../create-pdf.js';
 import type { DemoResume, DemoSeeker } from './accounts.data.js';
 import { formatList } from './generate-jobs.js';
@@ -7,7 +6,7 @@ import { formatList } from './generate-jobs.js';
 export async function createResume(
   seeker: DemoSeeker,
   { latinName, extraSkills = [], highlights }: DemoResume,
-): Promise<NewFile> {
+): Promise<ResumeFile> {
   const background = seeker.isFresher
     ? ['EDUCATION', seeker.degree, seeker.college]
     : ['EXPERIENCE', seeker.currentRole, seeker.currentCompany];
@@ -16,5 +15,6 @@ export async function createResume(
     formatList(background.join('\n'), highlights),
     `SKILLS\n${[...seeker.skills, ...extraSkills].join(', ')}`,
   ];
-  return { key: `resumes/${randomUUID()}.pdf`, bytes: await createPdf(sections.join('\n\n'), { size: 'A4' }) };
+  const text = sections.join('\n\n');
+  return createResumeFile(seeker.name.replaceAll(' ', '_'), await createPdf(text, { size: 'A4' }), text);
 }

@@ -43,7 +43,8 @@ async function buildSeeker(context: SeedContext, demoSeeker: DemoSeeker): Promis
   return {
     ...seeker,
     resumeKey: file.key,
-    resumeFileName: `${seeker.name.replaceAll(' ', '_')}.pdf`,
+    resumeFileName: file.fileName,
+    resumeSkills: file.skills,
     resumeUploadedAt: createdAt,
   };
 }

@@ -1,5 +1,6 @@
-import { Body, Controller, Delete, Get, HttpStatus, Patch, Post } from '@nestjs/common';
+import { Body, Controller, Delete, Get, HttpStatus, Patch, Post, Query } from '@nestjs/common';
 import { CurrentUserId, Roles } from '../common/access.decorators.js';
+import { type PageQuery, pageQuerySchema } from '../common/pagination.js';
 import { EmptyResponse, IdParam, JsonResponse } from '../common/route.decorators.js';
 import {
   type Alert,
@@ -18,8 +19,11 @@ export class AlertsController {
 
   @Get()
   @JsonResponse(alertListSchema)
-  listAlerts(@CurrentUserId() seekerId: string): Promise<AlertList> {
-    return this.alertsService.listAlerts(seekerId);
+  listAlerts(
+    @CurrentUserId() seekerId: string,
+    @Query({ schema: pageQuerySchema }) query: PageQuery,
+  ): Promise<AlertList> {
+    return this.alertsService.listAlerts(seekerId, query);
   }
 
   @Post()

@@ -2,6 +2,7 @@ import { ConflictException, Injectable, NotFoundException } from '@nestjs/common
 import { and, eq, type SQL } from 'drizzle-orm';
 import { SkillsService } from '../catalog/skills.service.js';
 import { Clock } from '../common/clock.js';
+import { createPage, isNewerThanCursor, type PageQuery } from '../common/pagination.js';
 import { Database, type Transaction } from '../database/database.js';
 import { getSingleRow } from '../database/query-helpers.js';
 import { type AlertRow, alerts } from '../database/tables/index.js';
@@ -21,13 +22,16 @@ export class AlertsService {
     private readonly skillsService: SkillsService,
   ) {}
 
-  async listAlerts(seekerId: string): Promise<AlertList> {
-    const items = await this.database
+  /** The oldest first. */
+  async listAlerts(seekerId: string, { cursor, limit }: PageQuery): Promise<AlertList> {
+    const sortKey = { time: alerts.createdAt, id: alerts.id };
+    const rows = await this.database
       .select()
       .from(alerts)
-      .where(eq(alerts.seekerId, seekerId))
-      .orderBy(alerts.createdAt, alerts.id);
-    return { items, nextCursor: null, maxCount: MAX_ALERT_COUNT };
+      .where(and(eq(alerts.seekerId, seekerId), cursor && isNewerThanCursor(sortKey, cursor)))
+      .orderBy(sortKey.time, sortKey.id)
+      .limit(limit + 1);
+    return { ...createPage(rows, limit, ({ createdAt, id }) => ({ time: createdAt, id })), maxCount: MAX_ALERT_COUNT };
   }
 
   async createAlert(seekerId: string, fields: SaveAlertRequest): Promise<Alert> {

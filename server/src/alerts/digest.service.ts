@@ -4,6 +4,7 @@ import { and, count, eq, gt, gte, inArray, lt, notExists, sql } from 'drizzle-or
 import { formatIndiaDate } from '../common/india-time.js';
 import { Database, type Transaction } from '../database/database.js';
 import { alerts, jobs, notifications, profiles } from '../database/tables/index.js';
+import { waitForPublications } from '../jobs/publication-lock.js';
 import { buildMatchScore } from '../matching/match-score.js';
 import { type NewNotification, NotificationsService } from '../notifications/notifications.service.js';
 import { TaskHandler } from '../queue/task-definition.js';
@@ -36,6 +37,8 @@ export class DigestService {
 
   @TaskHandler(START_DIGEST_TASK)
   async startDigest({ _cron }: StartDigestPayload): Promise<void> {
+    // A job that was posted inside the window but is not yet committed would otherwise be in no digest.
+    await waitForPublications(this.database);
     // A job that was still pending would otherwise be in a member's digest and then in an instant alert.
     await this.instantAlertsService.matchPendingJobs();
     await this.createDigestBatch({ windowEnd: _cron.ts });
@@ -63,11 +66,8 @@ export class DigestService {
     });
   }
 
-  private async buildDigests(
-    transaction: Transaction,
-    seekerIds: string[],
-    windowEnd: Date,
-  ): Promise<NewNotification[]> {
+  /** Returns a digest for each of the seekers who has a match in the 24 hours before `windowEnd`. */
+  async buildDigests(transaction: Transaction, seekerIds: string[], windowEnd: Date): Promise<NewNotification[]> {
     const isInWindow = and(gte(jobs.postedAt, subHours(windowEnd, WINDOW_HOURS)), lt(jobs.postedAt, windowEnd));
     const instantAlerts = transaction
       .select({ id: notifications.id })

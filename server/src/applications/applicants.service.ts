@@ -1,7 +1,7 @@
 import { Injectable, NotFoundException } from '@nestjs/common';
 import { and, count, desc, eq, gte, inArray, lt, lte, or, type SQL, sql } from 'drizzle-orm';
 import { SkillsService } from '../catalog/skills.service.js';
-import { createPage, type Cursor } from '../common/pagination.js';
+import { createPage, type Cursor, isNewerThanCursor } from '../common/pagination.js';
 import { assertNotSuspended } from '../companies/company-rows.js';
 import { Database } from '../database/database.js';
 import { bindValue, getSingleRow } from '../database/query-helpers.js';
@@ -164,7 +164,7 @@ function hasNoticePeriodAtMost(maxDays: number): SQL | undefined {
   return or(eq(profiles.isFresher, true), lte(profiles.noticePeriodDays, maxDays));
 }
 
-function isAfterApplicant({ rank, time, id }: Cursor): SQL | undefined {
-  const isLater = sql`(${applications.createdAt}, ${applications.id}) > (${time}, ${id})`;
-  return and(lte(applications.matchScore, rank), or(lt(applications.matchScore, rank), isLater));
+function isAfterApplicant(cursor: Cursor): SQL | undefined {
+  const isNewer = isNewerThanCursor({ time: applications.createdAt, id: applications.id }, cursor);
+  return and(lte(applications.matchScore, cursor.rank), or(lt(applications.matchScore, cursor.rank), isNewer));
 }

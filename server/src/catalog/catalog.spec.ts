@@ -28,6 +28,7 @@ describe('findCatalogSkill', () => {
     [' react  js ', 'React'],
     ['NODEJS', 'Node.js'],
     ['Microsoft Azure', 'Azure'],
+    ['Angular 2', 'Angular'],
     ['dotnet', '.NET'],
     ['net', undefined],
   ])('reads %j as %s', (spelling, expectedName) => {

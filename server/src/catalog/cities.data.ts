@@ -1,5 +1,5 @@
 /** A canonical name, followed by its former names and other spellings. */
-export type CityEntry = readonly [name: string, ...aliases: string[]];
+type CityEntry = readonly [name: string, ...aliases: string[]];
 
 /** Indian cities, with the largest tech job markets first. */
 export const CITIES: readonly CityEntry[] = [

@@ -1,7 +1,7 @@
 import type { Domain } from './domains.js';
 
 /** A canonical name, followed by its other spellings. */
-export type SkillEntry = readonly [name: string, ...aliases: string[]];
+type SkillEntry = readonly [name: string, ...aliases: string[]];
 
 /**
  * Each skill appears once, under its primary domain, with the most requested skills first.
@@ -67,7 +67,7 @@ export const SKILLS_BY_DOMAIN: Record<Domain, readonly SkillEntry[]> = {
     ['TypeScript', 'ts'],
     ['HTML', 'html 5'],
     ['CSS', 'css 3'],
-    ['Angular', 'angular 2+'],
+    ['Angular', 'angular 2', 'angular 2+'],
     ['Next.js'],
     ['Vue.js', 'vue', 'vue 3'],
     ['Redux', 'redux js'],

@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { and, desc, eq, gt, inArray, type SQL, sql } from 'drizzle-orm';
+import { sortBy } from 'es-toolkit';
 import { z } from 'zod';
 import { Database, type Transaction } from '../database/database.js';
 import { bindValue } from '../database/query-helpers.js';
@@ -46,7 +47,7 @@ export class SkillsService {
   async findSkillIds(executor: Database | Transaction, names: string[]): Promise<number[]> {
     const keys = names.map(toCatalogKey);
     const rows = await executor.select().from(skills).where(inArray(skills.key, keys));
-    return rows.toSorted((left, right) => keys.indexOf(left.key) - keys.indexOf(right.key)).map(({ id }) => id);
+    return sortBy(rows, [({ key }) => keys.indexOf(key)]).map(({ id }) => id);
   }
 
   @TaskHandler({

@@ -33,6 +33,12 @@ describe('splitPhrases', () => {
     expect(splitPhrases('in dore')).toEqual([['dore']]);
   });
 
+  it('keeps every catalog spelling in one phrase', () => {
+    const spellings = [...SKILL_ENTRIES, ...CITIES].flat();
+
+    expect(spellings.filter((spelling) => splitPhrases(spelling).length !== 1)).toEqual([]);
+  });
+
   it('reads every catalog spelling as its canonical name', () => {
     const misreadSpellings = [...SKILL_ENTRIES, ...CITIES].flatMap((spellings) =>
       spellings.filter((spelling) => findKnownTerms(splitPhrases(spelling)[0])?.[0] !== toCatalogKey(spellings[0])),

@@ -1,10 +1,11 @@
+import { combinePatterns } from '../common/combine-patterns.js';
 import { CITY_NAMES_BY_KEY, SKILL_NAMES_BY_KEY, toCatalogKey } from './catalog.js';
 
 export const REMOTE_TERM = 'remote';
 const STOP_WORDS = new Set(['job', 'jobs', 'opening', 'openings', 'in', 'at', 'for', 'with']);
 
 // PostgreSQL's own parser is not used, because it reduces C++ and C# to `c` and drops `IT`.
-const WORD_PATTERN = new RegExp(
+const WORD_PATTERN = combinePatterns(
   [
     /\.net\b/,
     // An abbreviation such as R&D or AT&T.
@@ -12,14 +13,22 @@ const WORD_PATTERN = new RegExp(
     // The length limit keeps every word below PostgreSQL's maximum lexeme size.
     /[\p{L}\p{N}][\p{L}\p{M}\p{N}]{0,99}(?:\+\+|#)?/u,
     /\p{Extended_Pictographic}/u,
-  ]
-    .map((pattern) => pattern.source)
-    .join('|'),
+  ],
   'gu',
 );
 
 /** A phrase never spans this punctuation. */
 const CLAUSE_SEPARATOR_PATTERN = /[\n,;:|()•·]|[.!?]\s/;
+
+/** English that would spell a skill, because keys ignore spacing. The letter case tells it from "Air Flow". */
+const ORDINARY_PHRASE_PATTERN = combinePatterns(
+  [
+    /\b(?:[Ii] am|I AM|[Aa]ir flow|[Ff]ast lane|[Hh]ard hat|[Ss]ales force|[Ss]ervice now)\b/,
+    /\bno (?:SQL|sql)\b(?! database)/,
+    /\bNo SQL(?= (?:experience|knowledge|is|needed|required)\b)/,
+  ],
+  'g',
+);
 
 /** Maps the key of each known spelling to its search terms. Only a region has more than one. */
 export const TERMS_BY_KEY: ReadonlyMap<string, readonly string[]> = new Map<string, readonly string[]>([
@@ -41,6 +50,11 @@ export function splitWords(text: string): string[] {
     .replace(/[\u0300-\u036f]|\p{Cf}/gu, '')
     .toLowerCase();
   return normalizedText.match(WORD_PATTERN) ?? [];
+}
+
+/** Puts a clause boundary inside each ordinary phrase of `prose`, so that "I am" is not read as IAM. */
+export function separateOrdinaryPhrases(prose: string): string {
+  return prose.replace(ORDINARY_PHRASE_PATTERN, (phrase) => phrase.replace(' ', '\n'));
 }
 
 export function findKnownTerms(words: string[]): readonly string[] | undefined {

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 const MAX_URL_LENGTH = 300;
 const MAX_SALARY_LPA = 999;
-export const MAX_EXPERIENCE_YEARS = 30;
+const MAX_EXPERIENCE_YEARS = 30;
 
 /** Control characters other than tab and line feed. PostgreSQL cannot store NUL. */
 const CONTROL_CHARACTER_PATTERN = /[^\P{Cc}\t\n]/u;
@@ -40,11 +40,6 @@ export function allowBlank<Output>(schema: z.ZodType<Output, string>): z.ZodType
     .nullable()
     .transform((text) => text?.trim() || null)
     .pipe(schema.nullable());
-}
-
-/** A query string holds a single value as a string and a repeated key as an array. */
-export function allowSingleValue<Output>(arraySchema: z.ZodType<Output>): z.ZodType<Output> {
-  return z.preprocess((value) => (typeof value === 'string' ? [value] : value), arraySchema);
 }
 
 /** Reads a number from a query string. */

@@ -27,6 +27,7 @@ handlebars.registerPartial({
 </html>`,
   buttonStyle:
     'display:inline-block;padding:14px 24px;border:0;border-radius:12px;background:#2B55D4;color:#FFFFFF;font:inherit;font-weight:600;text-decoration:none',
+  linkStyle: 'display:inline-block;line-height:44px',
   captionStyle: 'color:#5A6378;font-size:13px;line-height:18px',
 });
 

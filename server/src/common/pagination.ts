@@ -74,3 +74,8 @@ export function isAfterCursor(
     ? sql`(${key.rank}, ${key.time}, ${key.id}) < (${cursor.rank}::integer, ${time}, ${cursor.id})`
     : sql`(${key.time}, ${key.id}) < (${time}, ${cursor.id})`;
 }
+
+/** Selects the rows that follow `cursor` in a list that is ordered by `key`, ascending. */
+export function isNewerThanCursor(key: { time: SQLWrapper; id: SQLWrapper }, cursor: Cursor): SQL {
+  return sql`(${key.time}, ${key.id}) > (${cursor.time.toISOString()}, ${cursor.id})`;
+}

@@ -29,15 +29,14 @@ export class ResponseStatsService {
     );
     const medianInterval = sql`percentile_cont(0.5) within group (
       order by ${applications.respondedAt} - ${applications.createdAt})`;
+    const medianDays = sql<number | null>`round(extract(epoch from ${medianInterval}) / ${secondsInDay}, 1)::float8`;
 
     const { applicationCount, responseCount, medianResponseDays } = getSingleRow(
       await this.database
         .select({
           applicationCount: count(),
           responseCount: count(applications.respondedAt),
-          medianResponseDays: sql<
-            number | null
-          >`round(extract(epoch from ${medianInterval}) / ${secondsInDay}, 1)::float8`,
+          medianResponseDays: medianDays,
         })
         .from(applications)
         .where(and(eq(applications.companyId, company.id), isInAgeRange)),

@@ -14,6 +14,7 @@ describe('parseEnvironment', () => {
   it('applies the defaults to unset and empty variables', () => {
     expect(parseEnvironment({ ...REQUIRED_VARIABLES, PORT: '' })).toMatchObject({
       PORT: 3000,
+      DATABASE_QUERY_TIMEOUT_MS: 7_000,
       RATE_LIMIT_PER_MINUTE: 300,
       AUTH_CODES_PER_IP_PER_HOUR: 60,
       TRUST_PROXY: 0,

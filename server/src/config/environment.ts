@@ -3,6 +3,8 @@ import { ConfigurationError } from './configuration-error.js';
 
 const MIN_SIGNING_SECRET_LENGTH = 32;
 const MAX_PORT = 65_535;
+/** A hung statement and its ROLLBACK then both time out within the app's request timeout of 15 s. */
+const DEFAULT_QUERY_TIMEOUT_MS = 7_000;
 
 const httpUrlSchema = z.url({ protocol: /^https?$/, error: 'must be an http:// or https:// URL' });
 const positiveIntegerSchema = z.coerce.number('must be a positive integer').int().positive();
@@ -13,6 +15,11 @@ const databaseVariablesSchema = z.object({
 
 const environmentSchema = databaseVariablesSchema
   .extend({
+    DATABASE_QUERY_TIMEOUT_MS: z.coerce
+      .number('must be a number of milliseconds, or 0 for no timeout')
+      .int()
+      .min(0)
+      .default(DEFAULT_QUERY_TIMEOUT_MS),
     PORT: z.coerce.number(`must be an integer from 0 to ${MAX_PORT}`).int().min(0).max(MAX_PORT).default(3000),
     PUBLIC_URL: httpUrlSchema.transform((url) => url.replace(/\/+$/, '')),
     SIGNING_SECRET: z

@@ -29,7 +29,7 @@ describe('throwDatabaseSetupError', () => {
 });
 
 describe('isDatabaseUnavailableError', () => {
-  it.each(['ECONNRESET', '57P01', '57P03', '53300', '08006'])('is true for %s', (code) => {
+  it.each(['ECONNRESET', '57P01', '57P03', '53300', '57014', '08006'])('is true for %s', (code) => {
     expect(isDatabaseUnavailableError(createQueryError(code))).toBe(true);
   });
 

@@ -1,10 +1,11 @@
 import { getErrorCode, getRootCause } from '../common/errors.js';
 import { ConfigurationError } from '../config/configuration-error.js';
 
-/** Socket errors, and the SQLSTATEs for a broken connection, too many connections and a server shutdown. */
-const UNAVAILABLE_CODE_PATTERN = /^(ECONN\w+|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|E\w+UNREACH|0800.|53300|57P0.)$/;
+/** Socket errors, and the SQLSTATEs for a broken connection, too many connections, a timeout and a shutdown. */
+const UNAVAILABLE_CODE_PATTERN = /^(ECONN\w+|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|E\w+UNREACH|0800.|53300|57014|57P0.)$/;
 /** node-postgres raises these without a code. */
-const UNAVAILABLE_MESSAGE_PATTERN = /^Connection terminated|timeout exceeded when trying to connect|is not queryable$/;
+const UNAVAILABLE_MESSAGE_PATTERN =
+  /^Connection terminated|^Query read timeout|timeout exceeded when trying to connect|is not queryable$/;
 const MISSING_PASSWORD_MESSAGE_PATTERN = /client password must be a/;
 
 const FOREIGN_KEY_VIOLATION = '23503';
@@ -37,12 +38,8 @@ export function throwDatabaseSetupError(error: unknown, databaseUrl: string): ne
   const detail = getCauseMessage(error) || getErrorCode(error);
   const { protocol, username, host, pathname } = new URL(databaseUrl);
 
-  throw new ConfigurationError(
-    `${fault} (${detail}). Check DATABASE_URL: ${protocol}//${username}@${host}${pathname}`,
-    {
-      cause: error,
-    },
-  );
+  const redactedUrl = `${protocol}//${username}@${host}${pathname}`;
+  throw new ConfigurationError(`${fault} (${detail}). Check DATABASE_URL: ${redactedUrl}`, { cause: error });
 }
 
 function describeSetupFault(error: unknown): string {

@@ -9,7 +9,8 @@ import { createPool, Database } from './database.js';
     {
       provide: Database,
       inject: [ConfigService],
-      useFactory: (config: ConfigService<Environment, true>) => new Database(createPool(config.get('DATABASE_URL'))),
+      useFactory: (config: ConfigService<Environment, true>) =>
+        new Database(createPool(config.get('DATABASE_URL'), config.get('DATABASE_QUERY_TIMEOUT_MS'))),
     },
   ],
   exports: [Database],

@@ -3,6 +3,7 @@ import { drizzle, NodePgDatabase, NodePgSession } from 'drizzle-orm/node-postgre
 import { PgDialect, type PgTransactionConfig } from 'drizzle-orm/pg-core';
 import { Pool } from 'pg';
 import { getErrorCode } from '../common/errors.js';
+import { isDatabaseUnavailableError } from './database-errors.js';
 
 const CASING = 'snake_case';
 const MAX_POOL_SIZE = 10;
@@ -12,11 +13,15 @@ const logger = new Logger('Database');
 
 export type Transaction = Parameters<Parameters<NodePgDatabase['transaction']>[0]>[0];
 
-export function createPool(databaseUrl: string): Pool {
+/** A `queryTimeoutMs` of 0 means no timeout. */
+export function createPool(databaseUrl: string, queryTimeoutMs = 0): Pool {
   const pool = new Pool({
     connectionString: databaseUrl,
     max: MAX_POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // PostgreSQL cancels a slow statement itself; the client-side timeout covers a server that does not answer.
+    statement_timeout: queryTimeoutMs,
+    query_timeout: queryTimeoutMs,
     // JIT compilation takes longer than the scoring queries that would trigger it.
     options: '-c jit=off',
   });
@@ -43,9 +48,13 @@ export class Database extends NodePgDatabase implements OnApplicationShutdown {
   ): Promise<Result> {
     const client = await this.pool.connect();
     try {
-      return await drizzle({ client, casing: CASING }).transaction(callback, config);
-    } finally {
+      const result = await drizzle({ client, casing: CASING }).transaction(callback, config);
       client.release();
+      return result;
+    } catch (error) {
+      // After a timeout the transaction can still be open, so the connection is destroyed instead of reused.
+      client.release(isDatabaseUnavailableError(error));
+      throw error;
     }
   }
 

@@ -5,9 +5,6 @@ import pTimeout from 'p-timeout';
 
 const PARSE_TIMEOUT_MS = 5_000;
 const MAX_HEAP_MB = 128;
-const MAX_TEXT_PAGE_COUNT = 10;
-/** Bounds the time that the main thread spends on the extracted text. */
-const MAX_TEXT_LENGTH = 50_000;
 /** Bounds the memory held by files that wait for the parser. */
 const MAX_PENDING_FILE_COUNT = 30;
 
@@ -24,21 +21,12 @@ export class PdfReaderService {
   private readonly limitConcurrency = pLimit(1);
 
   /** Throws a 400 with the reason when the PDF cannot be opened. */
-  async assertReadable(bytes: Uint8Array): Promise<void> {
-    await this.parsePdf(bytes, 0);
-  }
-
   async extractText(bytes: Uint8Array): Promise<string> {
-    const text = await this.parsePdf(bytes, MAX_TEXT_PAGE_COUNT);
-    return text.slice(0, MAX_TEXT_LENGTH);
-  }
-
-  private async parsePdf(bytes: Uint8Array, maxPageCount: number): Promise<string> {
     if (this.limitConcurrency.pendingCount >= MAX_PENDING_FILE_COUNT) {
       throw new ServiceUnavailableException('We are reading many résumés just now.');
     }
 
-    const result = await this.limitConcurrency(() => runWorker(bytes, maxPageCount));
+    const result = await this.limitConcurrency(() => runWorker(bytes));
     if (result.status !== 'readable') {
       throw new BadRequestException(FAILURE_MESSAGES[result.status]);
     }
@@ -46,10 +34,10 @@ export class PdfReaderService {
   }
 }
 
-async function runWorker(bytes: Uint8Array, maxPageCount: number): Promise<ParseResult> {
+async function runWorker(bytes: Uint8Array): Promise<ParseResult> {
   const worker = new Worker(new URL('./pdf-reader.worker.js', import.meta.url), {
     // A copy, because a Buffer can be a view of a larger, shared allocation.
-    workerData: { bytes: new Uint8Array(bytes), maxPageCount },
+    workerData: { bytes: new Uint8Array(bytes) },
     resourceLimits: { maxOldGenerationSizeMb: MAX_HEAP_MB },
   });
   const result = new Promise<ParseResult>((resolve, reject) => {

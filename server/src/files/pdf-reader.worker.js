@@ -2,21 +2,25 @@
 import { parentPort, workerData } from 'node:worker_threads';
 import { getDocumentProxy } from 'unpdf';
 
-/** @type {{ bytes: Uint8Array, maxPageCount: number }} */
-const { bytes, maxPageCount } = workerData;
+const MAX_PAGE_COUNT = 10;
+/** Bounds the time that the main thread spends on the extracted text. */
+const MAX_TEXT_LENGTH = 50_000;
+
+/** @type {{ bytes: Uint8Array }} */
+const { bytes } = workerData;
 
 try {
   const pdf = await getDocumentProxy(bytes, { verbosity: 0 });
-  // Opening a document reads only its catalog; this also checks the page tree.
+  // Throws for a document without pages, which the loop would accept.
   await pdf.getPage(1);
 
   const pageTexts = [];
-  for (let pageNumber = 1; pageNumber <= Math.min(pdf.numPages, maxPageCount); pageNumber++) {
+  for (let pageNumber = 1; pageNumber <= Math.min(pdf.numPages, MAX_PAGE_COUNT); pageNumber++) {
     const page = await pdf.getPage(pageNumber);
     const { items } = await page.getTextContent();
     pageTexts.push(items.map((item) => ('str' in item ? item.str + (item.hasEOL ? '\n' : '') : '')).join(''));
   }
-  parentPort?.postMessage({ status: 'readable', text: pageTexts.join('\n') });
+  parentPort?.postMessage({ status: 'readable', text: pageTexts.join('\n').slice(0, MAX_TEXT_LENGTH) });
 } catch (error) {
   const needsPassword = error instanceof Error && error.name === 'PasswordException';
   parentPort?.postMessage({ status: needsPassword ? 'passwordProtected' : 'unreadable' });

@@ -60,25 +60,25 @@ export class InsightsService {
   }
 
   private async compareApplications(profile: ProfileRow): Promise<ApplicationInsight[]> {
-    const own = alias(applications, 'own_applications');
+    const ownApplications = alias(applications, 'own_applications');
     const rows = await this.database
       .select({
-        applicationId: own.id,
-        matchScore: own.matchScore,
+        applicationId: ownApplications.id,
+        matchScore: ownApplications.matchScore,
         jobTitle: jobs.title,
         companyName: companies.name,
         applicantCount: jobs.applicantCount,
         jobSkills: { skills: jobs.skills, skillIds: jobs.skillIds },
         lowerScoreCount: this.database.$count(
           applications,
-          and(eq(applications.jobId, own.jobId), lt(applications.matchScore, own.matchScore)),
+          and(eq(applications.jobId, ownApplications.jobId), lt(applications.matchScore, ownApplications.matchScore)),
         ),
       })
-      .from(own)
-      .innerJoin(jobs, eq(jobs.id, own.jobId))
-      .innerJoin(companies, eq(companies.id, own.companyId))
-      .where(eq(own.seekerId, profile.userId))
-      .orderBy(desc(own.createdAt), desc(own.id));
+      .from(ownApplications)
+      .innerJoin(jobs, eq(jobs.id, ownApplications.jobId))
+      .innerJoin(companies, eq(companies.id, ownApplications.companyId))
+      .where(eq(ownApplications.seekerId, profile.userId))
+      .orderBy(desc(ownApplications.createdAt), desc(ownApplications.id));
 
     return rows.map(({ jobSkills, lowerScoreCount, ...row }) => ({
       ...row,

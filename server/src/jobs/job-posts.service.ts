@@ -13,6 +13,7 @@ import type { JobFields, JobPost } from './job-posts.schemas.js';
 import { JOB_NOT_FOUND_MESSAGE, toJobPost } from './job-rows.js';
 import { assertEditable, assertValidJob } from './job-rules.js';
 import { MATCH_ALERTS_TASK } from './match-alerts.task.js';
+import { acquirePublicationLock } from './publication-lock.js';
 
 @Injectable()
 export class JobPostsService {
@@ -77,6 +78,10 @@ export class JobPostsService {
     }
 
     const isFirstPublication = fields.status === 'open' && !fields.postedAt;
+    if (isFirstPublication) {
+      await acquirePublicationLock(transaction);
+    }
+
     const row = {
       ...fields,
       companyId: company.id,

@@ -13,7 +13,13 @@ export const IS_JOB_PUBLISHED = isNotNull(jobs.postedAt);
 export const JOB_COLUMNS = omit(getTableColumns(jobs), ['searchVector']);
 export type JobColumns = Omit<JobRow, 'searchVector'>;
 
-export function toJobPost({ job, company }: { job: JobColumns; company: CompanyRow }): JobColumns & JobPost {
+export function toJobPost({
+  job,
+  company,
+}: {
+  job: JobColumns;
+  company: CompanyRow;
+}): JobColumns & JobPost & { company: CompanyRow } {
   return { ...job, status: job.removed ? 'closed' : job.status, company: addLogoUrl(company) };
 }
 

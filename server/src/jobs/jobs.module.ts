@@ -5,6 +5,7 @@ import { MatchingModule } from '../matching/matching.module.js';
 import { QueueModule } from '../queue/queue.module.js';
 import { CompanyJobsService } from './company-jobs.service.js';
 import { JobDetailsService } from './job-details.service.js';
+import { JobPagesController } from './job-pages.controller.js';
 import { JobPagesService } from './job-pages.service.js';
 import { JobPostsController } from './job-posts.controller.js';
 import { JobPostsService } from './job-posts.service.js';
@@ -15,7 +16,7 @@ import { SavedJobsService } from './saved-jobs.service.js';
 
 @Module({
   imports: [CatalogModule, CompaniesModule, MatchingModule, QueueModule],
-  controllers: [JobPostsController, JobsController, SavedJobsController],
+  controllers: [JobPagesController, JobPostsController, JobsController, SavedJobsController],
   providers: [
     CompanyJobsService,
     JobDetailsService,

@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { and, eq, inArray } from 'drizzle-orm';
+import { sortBy } from 'es-toolkit';
 import { addLogoUrl } from '../companies/company-rows.js';
 import { Database } from '../database/database.js';
 import { applications, companies, jobs, type ProfileRow, savedJobs } from '../database/tables/index.js';
@@ -65,6 +66,6 @@ export class MatchedJobsService {
         applicationId: row.applicationId,
       };
     });
-    return matchedJobs.toSorted((left, right) => jobIds.indexOf(left.id) - jobIds.indexOf(right.id));
+    return sortBy(matchedJobs, [({ id }) => jobIds.indexOf(id)]);
   }
 }

@@ -4,7 +4,6 @@ import { InvalidFieldsException } from '../common/error-response.js';
 import {
   allowBlank,
   allowNumericString,
-  allowSingleValue,
   createTextSchema,
   experienceYearsSchema,
   queryBooleanSchema,
@@ -50,14 +49,15 @@ export const jobFilterQuerySchema = z
   })
   .partial();
 
-/** Counts repeated values too, because the query parser silently drops every parameter after the first 1,000. */
+/** A query string holds a single value as a string and a repeated key as an array. */
 function createQueryListSchema<Output>(listSchema: z.ZodType<Output>): z.ZodType<Output> {
   return z.preprocess((value, context) => {
+    // Counts repeated values too, because the query parser silently drops every parameter after the first 1,000.
     if (Array.isArray(value) && value.length > MAX_QUERY_VALUE_COUNT) {
       context.addIssue('This filter has too many values.');
     }
-    return value;
-  }, allowSingleValue(listSchema));
+    return typeof value === 'string' ? [value] : value;
+  }, listSchema);
 }
 
 export function assertExperienceRange({

@@ -1,5 +1,12 @@
 import { DOMAIN_LABELS } from '../catalog/domains.js';
-import { findKnownTerms, findMultiwordPhrases, REMOTE_TERM, splitPhrases, splitWords } from '../catalog/tokenizer.js';
+import {
+  findKnownTerms,
+  findMultiwordPhrases,
+  REMOTE_TERM,
+  separateOrdinaryPhrases,
+  splitPhrases,
+  splitWords,
+} from '../catalog/tokenizer.js';
 import type { JobRow } from '../database/tables/index.js';
 
 /** Marks the words of the company's name, so that the company filter uses the keyword's index. No word contains it. */
@@ -21,10 +28,7 @@ const MISLEADING_WORDS_BY_TERM = new Map([
   ['gotomarketstrategy', 'go'],
 ]);
 
-export type SearchableJob = Pick<
-  JobRow,
-  'title' | 'skills' | 'domain' | 'cities' | 'remote' | 'minExpYears' | 'description'
->;
+type SearchableJob = Pick<JobRow, 'title' | 'skills' | 'domain' | 'cities' | 'remote' | 'minExpYears' | 'description'>;
 
 /** The searchable fields other than the description, one on each line. */
 export function getSummaryText(job: SearchableJob, companyName: string): string {
@@ -35,7 +39,7 @@ export function getSummaryText(job: SearchableJob, companyName: string): string 
 
 /** Returns the job's `tsvector` literal. */
 export function buildSearchVector(job: SearchableJob, companyName: string): string {
-  const description = job.description.replace(ORDINARY_WORD_PATTERN, '\n');
+  const description = separateOrdinaryPhrases(job.description).replace(ORDINARY_WORD_PATTERN, '\n');
   const terms = extractTerms(`${getSummaryText(job, companyName)}\n${description}`);
   return [...new Set([...terms, ...getCompanyTerms(companyName)])].map(quoteLexeme).join(' ');
 }

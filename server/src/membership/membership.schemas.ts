@@ -10,6 +10,7 @@ export type RedeemReceiptRequest = z.output<typeof redeemReceiptRequestSchema>;
 
 export const membershipSchema = z
   .object({
+    seekerId: z.string(),
     status: z.enum(['none', 'active', 'cancelled', 'expired']).meta({ id: 'MembershipStatus' }),
     startAt: timestampSchema.nullable(),
     expiresAt: timestampSchema.nullable(),

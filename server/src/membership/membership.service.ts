@@ -27,7 +27,7 @@ export class MembershipService {
   async getMembership(seekerId: string): Promise<Membership> {
     const [membership] = await this.database.select().from(memberships).where(eq(memberships.seekerId, seekerId));
     if (!membership) {
-      return { status: 'none', startAt: null, expiresAt: null, storeReceiptId: null };
+      return { seekerId, status: 'none', startAt: null, expiresAt: null, storeReceiptId: null };
     }
     if (membership.expiresAt <= this.clock.now()) {
       return { ...membership, status: 'expired' };

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { allowBlank, createMultilineTextSchema, idSchema, timestampSchema } from '../common/field-schemas.js';
 import { createPageSchema, pageQuerySchema } from '../common/pagination.js';
-import { ownedCompanySchema } from '../companies/companies.schemas.js';
+import { companySummarySchema, ownedCompanySchema } from '../companies/companies.schemas.js';
 import { moderationActionKindEnum, reportReasonEnum } from '../database/tables/index.js';
 import { jobPostSchema } from '../jobs/job-posts.schemas.js';
 import { keywordSchema } from '../matching/job-filter.schemas.js';
@@ -85,7 +85,9 @@ export const companyReviewSchema = adminCompanySchema
   .meta({ id: 'CompanyReview' });
 export type CompanyReview = z.input<typeof companyReviewSchema>;
 
-const adminJobSchema = jobPostSchema.extend({ openReportCount: z.int() }).meta({ id: 'AdminJob' });
+const adminJobSchema = jobPostSchema
+  .extend({ company: companySummarySchema.extend({ suspended: z.boolean() }), openReportCount: z.int() })
+  .meta({ id: 'AdminJob' });
 export type AdminJob = z.input<typeof adminJobSchema>;
 
 export const adminJobPageSchema = createPageSchema(adminJobSchema).meta({ id: 'AdminJobPage' });

@@ -1,5 +1,6 @@
 import { Injectable, Logger } from '@nestjs/common';
 import { and, eq, inArray } from 'drizzle-orm';
+import { sortBy } from 'es-toolkit';
 import { formatErrorForLog } from '../common/errors.js';
 import { Database } from '../database/database.js';
 import {
@@ -27,7 +28,7 @@ export interface PendingDelivery {
   user: UserRow;
 }
 
-export type AlertJob = JobColumns & { companyName: string };
+type AlertJob = JobColumns & { companyName: string };
 
 /** The bookkeeping that push and e-mail deliveries share. */
 @Injectable()
@@ -77,6 +78,6 @@ export class DeliveryAttemptsService {
       .from(jobs)
       .innerJoin(companies, eq(companies.id, jobs.companyId))
       .where(and(inArray(jobs.id, jobIds), IS_JOB_LISTED));
-    return listedJobs.toSorted((left, right) => jobIds.indexOf(left.id) - jobIds.indexOf(right.id));
+    return sortBy(listedJobs, [({ id }) => jobIds.indexOf(id)]);
   }
 }

@@ -12,14 +12,14 @@ const REASON = 'You get this e-mail because you set up a job alert in Mauka.';
 
 const renderHtml = compileHtmlTemplate<JobAlertContent>(`
 {{#each jobs}}
-<div style="margin-top:12px;padding:14px;border:1px solid #DFE4EE;border-radius:14px;background:#F4F6FA">
+<div style="margin-top:12px;padding:14px 14px 4px;border:1px solid #DFE4EE;border-radius:14px;background:#F4F6FA">
 <div style="font-size:16px;font-weight:600">{{title}}</div>
 <div>{{companyName}}</div>
-<div style="margin:4px 0 8px;{{> captionStyle}}">{{facts}}</div>
-<a href="{{url}}" style="color:#2B55D4;font-weight:600;text-decoration:none">View job</a>
+<div style="margin-top:4px;{{> captionStyle}}">{{facts}}</div>
+<a href="{{url}}" style="{{> linkStyle}};color:#2B55D4;font-weight:600;text-decoration:none">View job</a>
 </div>
 {{/each}}
-<p style="margin:20px 0 0;{{> captionStyle}}">${REASON} <a href="{{unsubscribeUrl}}" style="color:#5A6378">Unsubscribe</a></p>`);
+<p style="margin:20px 0 0;{{> captionStyle}}">${REASON}<br><a href="{{unsubscribeUrl}}" style="{{> linkStyle}};color:#5A6378">Unsubscribe</a></p>`);
 
 export function createJobAlertMail(email: string, content: JobAlertContent): MailMessage {
   const { subject, title, jobs, unsubscribeUrl } = content;

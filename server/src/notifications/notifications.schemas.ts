@@ -20,6 +20,7 @@ export type RegisterDeviceRequest = z.output<typeof registerDeviceRequestSchema>
 const notificationSchema = z
   .object({
     id: z.string(),
+    userId: z.string(),
     kind: z.enum(notificationKindEnum.enumValues).meta({ id: 'NotificationKind' }),
     title: z.string(),
     body: z.string(),

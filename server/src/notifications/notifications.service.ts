@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import { eq, inArray } from 'drizzle-orm';
 import { Clock } from '../common/clock.js';
@@ -73,7 +74,7 @@ export class NotificationsService {
     }
 
     const sentAt = this.clock.now();
-    const rows = newNotifications.map((notification) => ({ ...notification, id: crypto.randomUUID(), sentAt }));
+    const rows = newNotifications.map((notification) => ({ ...notification, id: randomUUID(), sentAt }));
     const insertedRows = await transaction
       .insert(notifications)
       .values(rows)

@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { subHours } from 'date-fns';
 import { and, count, eq, inArray } from 'drizzle-orm';
+import { range, sumBy } from 'es-toolkit';
 import { Clock } from '../common/clock.js';
 import { formatIndiaDate } from '../common/india-time.js';
 import { Database, type Transaction } from '../database/database.js';
@@ -29,9 +30,7 @@ export class ProfileViewsService {
 
   async getRecentViews(seekerId: string): Promise<RecentViews> {
     const now = this.clock.now();
-    const dates = Array.from({ length: VIEW_WINDOW_DAYS }, (_, ageDays) =>
-      formatIndiaDate(subHours(now, ageDays * 24)),
-    );
+    const dates = range(VIEW_WINDOW_DAYS).map((ageDays) => formatIndiaDate(subHours(now, ageDays * 24)));
     const rows = await this.database
       .select({ date: profileViews.viewedOn, viewCount: count() })
       .from(profileViews)
@@ -39,7 +38,7 @@ export class ProfileViewsService {
       .groupBy(profileViews.viewedOn);
 
     return {
-      views30d: rows.reduce((total, { viewCount }) => total + viewCount, 0),
+      views30d: sumBy(rows, ({ viewCount }) => viewCount),
       viewsByDay: dates.toReversed().map((date) => rows.find((row) => row.date === date) ?? { date, viewCount: 0 }),
     };
   }

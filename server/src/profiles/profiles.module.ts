@@ -13,6 +13,6 @@ import { ResumesService } from './resumes.service.js';
   imports: [CatalogModule, FilesModule, SigningModule],
   controllers: [ProfilesController, ResumesController],
   providers: [ProfilesService, ProfileViewsService, ResumeLinksService, ResumesService],
-  exports: [ProfilesService, ProfileViewsService, ResumeLinksService],
+  exports: [ProfileViewsService, ResumeLinksService],
 })
 export class ProfilesModule {}

@@ -37,6 +37,8 @@ describe('findSkillsInText', () => {
     'Rao, C. R., and Sharma, R. (2020)',
     'M.L. Sharma',
     'I am a quick learner',
+    'Modelled the air flow in a turbine',
+    'Trained the sales force',
     'Grade: C',
     'Hyderabad, TS\nSKILLS',
     'American Express, Gurugram',

@@ -1,5 +1,6 @@
 import { findCatalogSkill, SKILL_ENTRIES, toCatalogKey } from '../catalog/catalog.js';
-import { splitPhrases, splitWords } from '../catalog/tokenizer.js';
+import { separateOrdinaryPhrases, splitPhrases, splitWords } from '../catalog/tokenizer.js';
+import { combinePatterns } from '../common/combine-patterns.js';
 
 const CATALOG_PHRASES = new Set(SKILL_ENTRIES.flat().map((spelling) => splitWords(spelling).join(' ')));
 
@@ -14,7 +15,7 @@ const TECHNICAL_NOUN_PATTERN =
   /^(api|app|application|backend|code|developer|engineer|framework|microservice|middleware|mvc|script|service)s?$/;
 const LIST_HEADING_PATTERN = /\b(skills|languages|frameworks|technologies|tools|databases|stack)$/i;
 
-const LIST_SEPARATOR_PATTERN = new RegExp(
+const LIST_SEPARATOR_PATTERN = combinePatterns(
   [
     // Punctuation, and bullets, which some PDFs encode as private-use characters.
     /[\n,;:|()•·\p{So}\p{Co}]/u,
@@ -24,9 +25,7 @@ const LIST_SEPARATOR_PATTERN = new RegExp(
     /(?<=\w\w)\.\s/,
     // A conjunction or preposition, except in "R & D".
     /\s(?:and|or|&|in|with)\s(?!d\b)/,
-  ]
-    .map((pattern) => pattern.source)
-    .join('|'),
+  ],
   'iu',
 );
 const TOKEN_PATTERN = /[^\s,;|()•·]+/g;
@@ -34,7 +33,7 @@ const ADDRESS_START_PATTERN = /@|https?:|^www\.|\w\.(ai|app|co|com|dev|edu|in|io
 
 /** Returns the catalog skills that `text` names, in order of first appearance. The time is linear in its length. */
 export function findSkillsInText(text: string): string[] {
-  const items = removeAddresses(joinWrappedWords(text))
+  const items = separateOrdinaryPhrases(removeAddresses(joinWrappedWords(text)))
     .split(LIST_SEPARATOR_PATTERN)
     .map((item) => item.trim())
     .filter((item) => item !== '');
@@ -63,7 +62,7 @@ function hasSkillListContext(item: string, previousItem = '', nextItem = ''): bo
   return LIST_HEADING_PATTERN.test(previousItem) || isSkill(previousItem) || isSkill(nextItem);
 }
 
-/** Keys ignore dots and spaces, so "I am" would spell IAM and "M. L. Sharma" would spell ML. */
+/** Keys ignore dots and spaces, so the initials in "M. L. Sharma" would spell ML. */
 function isAccidentalSpelling(words: string[]): boolean {
   return words[0]?.length === 1 && !CATALOG_PHRASES.has(words.join(' '));
 }

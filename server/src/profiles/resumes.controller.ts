@@ -10,8 +10,9 @@ import {
   type ResumeSkills,
   resumeSkillsSchema,
 } from './profiles.schemas.js';
+import { RESUME_UPLOAD_LIMIT } from './resume-files.js';
 import { ResumeLinksService } from './resume-links.service.js';
-import { RESUME_UPLOAD_LIMIT, ResumesService } from './resumes.service.js';
+import { ResumesService } from './resumes.service.js';
 
 @Controller()
 export class ResumesController {

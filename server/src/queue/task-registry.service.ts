@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { DiscoveryService, MetadataScanner, Reflector } from '@nestjs/core';
+import type { TaskList } from 'graphile-worker';
 import pTimeout from 'p-timeout';
 import { formatErrorForLog } from '../common/errors.js';
 import { type TaskDefinition, TaskHandler } from './task-definition.js';
@@ -37,6 +38,10 @@ export class TaskRegistryService {
       return definition ? [createTask(definition, (payload) => method.call(provider, payload))] : [];
     });
   }
+}
+
+export function toTaskList(tasks: RegisteredTask[]): TaskList {
+  return Object.fromEntries(tasks.map(({ definition, execute }) => [definition.name, execute]));
 }
 
 function createTask(definition: TaskDefinition, handler: (payload: unknown) => unknown): RegisteredTask {

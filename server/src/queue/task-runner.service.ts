@@ -9,7 +9,7 @@ import type { Environment } from '../config/environment.js';
 import { createPool } from '../database/database.js';
 import { queueLogger } from './queue-logger.js';
 import { WORKER_POOLS } from './task-definition.js';
-import { type RegisteredTask, TASK_TIMEOUT_MS, TaskRegistryService } from './task-registry.service.js';
+import { type RegisteredTask, TASK_TIMEOUT_MS, TaskRegistryService, toTaskList } from './task-registry.service.js';
 
 const RESTART_DELAY_MS = 2_000;
 const UNLOCK_INTERVAL_MS = 15_000;
@@ -77,7 +77,7 @@ export class TaskRunnerService implements BeforeApplicationShutdown {
       logger: queueLogger,
       concurrency,
       noHandleSignals: true,
-      taskList: Object.fromEntries(tasks.map(({ definition, execute }) => [definition.name, execute])),
+      taskList: toTaskList(tasks),
       parsedCronItems: parseCronItems(cronItems),
       // After a lost connection, a batched release stops only the runner; an unbatched one ends the process.
       preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },

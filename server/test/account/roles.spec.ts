@@ -1,7 +1,8 @@
 import { describe, expect, it } from 'vitest';
 import { createAdmin } from '../../src/account/create-admin.js';
-import { countStatuses, signIn } from '../auth/sign-in-requests.js';
+import { signIn } from '../auth/sign-in-requests.js';
 import { createNewSeeker, createSeeker, createUser } from '../support/factories.js';
+import { countStatuses } from '../support/requests.js';
 import { database } from '../support/test-server.js';
 
 function chooseRole(user, role) {

@@ -1,8 +1,9 @@
 import { addMinutes, subHours } from 'date-fns';
+import { sql } from 'drizzle-orm';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { SEEKER_BATCH_SIZE } from '../../src/alerts/digest.service.js';
 import { START_DIGEST_TASK } from '../../src/alerts/digest.tasks.js';
-import { alerts, deliveries, notifications, profiles, users } from '../../src/database/tables/index.js';
+import { alerts, deliveries, jobSkills, notifications, profiles, users } from '../../src/database/tables/index.js';
 import { NotificationsService } from '../../src/notifications/notifications.service.js';
 import { TaskRunnerService } from '../../src/queue/task-runner.service.js';
 import {
@@ -14,7 +15,7 @@ import {
   runDigest,
 } from '../notifications/fixtures.js';
 import { createJob, createRecruiter, updateJob } from '../support/factories.js';
-import { runQueuedTasks, waitUntil } from '../support/tasks.js';
+import { runQueuedTasks, waitForBlockedConnections, waitUntil } from '../support/tasks.js';
 import {
   application,
   clock,
@@ -76,6 +77,23 @@ describe('the daily digest', () => {
     await runDigest('2027-01-12T09:00:00+05:30');
 
     expect(await listDigestJobIds(seeker)).toEqual([[nextDayJob.id], [lastJob.id, firstJob.id]]);
+  });
+
+  it('includes a job that is posted before 09:00 IST and commits after the digest starts', async () => {
+    const seeker = await createSubscriber();
+    let pendingJob;
+    let pendingDigest;
+
+    await database.transaction(async (transaction) => {
+      await transaction.execute(sql`lock table ${jobSkills}`);
+      pendingJob = createJobAt('2027-01-11T08:59:59.999+05:30');
+      await waitForBlockedConnections(1);
+      pendingDigest = runDigest('2027-01-11T09:00:00+05:30');
+      await waitForBlockedConnections(2);
+    });
+    const [job] = await Promise.all([pendingJob, pendingDigest]);
+
+    expect(await listDigestJobIds(seeker)).toEqual([[job.id]]);
   });
 
   it('orders jobs by score, then newest', async () => {

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { applications, profiles, users } from '../../src/database/tables/index.js';
-import { createJob, createJobApplication, listItemIds } from '../support/factories.js';
+import { createJob, createJobApplication } from '../support/factories.js';
+import { listItemIds } from '../support/requests.js';
 import { clock, database } from '../support/test-server.js';
 
 /** Inserts the rows directly, because signing up and applying takes three requests for each seeker. */

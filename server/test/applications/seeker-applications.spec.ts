@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { createJobApplication, createSeeker, listItemIds, UNLISTING_CASES } from '../support/factories.js';
+import { createJobApplication, createSeeker, UNLISTING_CASES } from '../support/factories.js';
+import { listItemIds } from '../support/requests.js';
 import { clock } from '../support/test-server.js';
 
 async function getApplication({ id, seeker }) {

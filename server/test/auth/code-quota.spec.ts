@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
+import { countStatuses } from '../support/requests.js';
 import { application, clock, inbox, startTestApplication } from '../support/test-server.js';
-import { countStatuses, EMAIL, requestCode, signIn } from './sign-in-requests.js';
+import { EMAIL, requestCode, signIn } from './sign-in-requests.js';
 
 const directInstance = await startTestApplication({ variables: { AUTH_CODES_PER_IP_PER_HOUR: '2' } });
 const proxiedInstance = await startTestApplication({

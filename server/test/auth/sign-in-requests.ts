@@ -1,4 +1,3 @@
-import { countBy } from 'es-toolkit';
 import { createClient } from '../support/factories.js';
 import { application, inbox } from '../support/test-server.js';
 
@@ -21,10 +20,4 @@ export async function receiveCode(email = EMAIL) {
 export async function signIn(email = EMAIL) {
   const { body } = await verifyCode(await receiveCode(email), email).expect(200);
   return { ...body.user, token: body.token, client: createClient(body.token) };
-}
-
-/** Sends `requestCount` requests concurrently and returns the number of responses for each status. */
-export async function countStatuses(requestCount, sendRequest) {
-  const responses = await Promise.all(Array.from({ length: requestCount }, (_, index) => sendRequest(index)));
-  return countBy(responses, ({ status }) => status);
 }

@@ -2,8 +2,9 @@ import { describe, expect, it } from 'vitest';
 import { signInCodes } from '../../src/database/tables/index.js';
 import { findTablesContaining } from '../account/find-tables.js';
 import { createUser } from '../support/factories.js';
+import { countStatuses } from '../support/requests.js';
 import { application, clock, database, inbox, startTestApplication } from '../support/test-server.js';
-import { countStatuses, EMAIL, receiveCode, requestCode, signIn, verifyCode } from './sign-in-requests.js';
+import { EMAIL, receiveCode, requestCode, signIn, verifyCode } from './sign-in-requests.js';
 
 const secondInstance = await startTestApplication();
 const instances = [application, secondInstance];

@@ -5,9 +5,9 @@ import {
   createRecruiter,
   createSeeker,
   createUser,
-  listItemIds,
   moderateCompany,
 } from '../support/factories.js';
+import { listItemIds } from '../support/requests.js';
 
 const COMPANY_FIELDS = { name: 'Kestrel Labs', website: 'https://example.com', size: '51-200' };
 

@@ -1,12 +1,11 @@
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
 import { createClient, createJob, createRecruiter, createSeeker, createUser } from '../support/factories.js';
+import { createImage, padFile } from '../support/files.js';
 import { runQueuedTasks } from '../support/tasks.js';
 
 const MAX_LOGO_BYTES = 2_097_152;
-const PNG_BYTES = await sharp({ create: { width: 1024, height: 512, channels: 3, background: 'blue' } })
-  .png()
-  .toBuffer();
+const PNG_BYTES = await createImage({ width: 1024, height: 512 }).png().toBuffer();
 
 function uploadLogo(recruiter, bytes = PNG_BYTES) {
   return recruiter.client.put('/company/logo').attach('file', bytes, 'logo.png');
@@ -38,7 +37,7 @@ describe('PUT /company/logo', () => {
   });
 
   it('accepts a file of exactly 2 MB', async () => {
-    const response = await uploadLogo(await createRecruiter(), Buffer.concat([PNG_BYTES], MAX_LOGO_BYTES));
+    const response = await uploadLogo(await createRecruiter(), padFile(PNG_BYTES, MAX_LOGO_BYTES));
 
     expect(response.status).toBe(200);
   });
@@ -55,7 +54,7 @@ describe('PUT /company/logo', () => {
   it.each([
     ['an SVG named .png', 400, Buffer.from('<svg width="1" height="1"/>')],
     ['a truncated PNG', 400, PNG_BYTES.subarray(0, 100)],
-    ['a file one byte over 2 MB', 413, Buffer.concat([PNG_BYTES], MAX_LOGO_BYTES + 1)],
+    ['a file one byte over 2 MB', 413, padFile(PNG_BYTES, MAX_LOGO_BYTES + 1)],
   ])('refuses %s with %i and keeps the previous logo', async (_description, expectedStatus, bytes) => {
     const recruiter = await createRecruiter();
     const previousUpload = await uploadLogo(recruiter);

@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { setApplicationStatus } from '../notifications/fixtures.js';
 import { createJob, createJobApplication, createNewSeeker } from '../support/factories.js';
 import { clock } from '../support/test-server.js';
 
@@ -6,10 +7,6 @@ async function createJobWithApplications(applicationCount) {
   const job = await createJob();
   const applications = await Promise.all(Array.from({ length: applicationCount }, () => createJobApplication({ job })));
   return { job, applications };
-}
-
-async function changeStatus({ id, recruiter }, status) {
-  await recruiter.client.patch(`/applications/${id}/status`).send({ status }).expect(200);
 }
 
 async function getCompany(job) {
@@ -22,7 +19,7 @@ describe("a company's response statistics", () => {
   it('are hidden under 10 applications', async () => {
     const { job, applications } = await createJobWithApplications(9);
     await createJobApplication();
-    await changeStatus(applications[0], 'shortlisted');
+    await setApplicationStatus(applications[0], 'shortlisted');
 
     clock.advanceTime({ days: 8 });
 
@@ -56,12 +53,12 @@ describe("a company's response statistics", () => {
   it('take the median of the days to each first response', async () => {
     const { job, applications } = await createJobWithApplications(10);
     clock.advanceTime({ days: 1 });
-    await changeStatus(applications[0], 'shortlisted');
+    await setApplicationStatus(applications[0], 'shortlisted');
     clock.advanceTime({ hours: 36 });
-    await changeStatus(applications[1], 'shortlisted');
+    await setApplicationStatus(applications[1], 'shortlisted');
     clock.advanceTime({ days: 20 });
-    await changeStatus(applications[1], 'offered');
-    await changeStatus(applications[2], 'rejected');
+    await setApplicationStatus(applications[1], 'offered');
+    await setApplicationStatus(applications[2], 'rejected');
 
     expect(await getCompany(job)).toMatchObject({ responseRate: 30, medianResponseDays: 2.5 });
   });
@@ -69,7 +66,7 @@ describe("a company's response statistics", () => {
   it('appear in the job detail', async () => {
     const { job, applications } = await createJobWithApplications(10);
     clock.advanceTime({ days: 7 });
-    await changeStatus(applications[0], 'rejected');
+    await setApplicationStatus(applications[0], 'rejected');
 
     const { body } = await applications[1].seeker.client.get(`/jobs/${job.id}`);
 

@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { Logger } from '@nestjs/common';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { createDatabase, dropDatabase, getSiblingDatabaseUrl } from '../../dev/database-server.js';
 import { checkDatabase } from '../../src/database/check-database.js';
 import { isDatabaseUnavailableError } from '../../src/database/database-errors.js';
@@ -71,6 +72,7 @@ describe.each([
 describe('Database.transaction', () => {
   it('frees the pool slot of each connection that PostgreSQL terminates', async () => {
     const database = openDatabase(await createEmptyDatabase());
+    const warnSpy = vi.spyOn(Logger.prototype, 'warn').mockReturnValue();
 
     const results = await Promise.allSettled(
       Array.from({ length: database.pool.options.max + 1 }, () =>
@@ -80,5 +82,6 @@ describe('Database.transaction', () => {
 
     expect(results.filter(({ reason }) => !isDatabaseUnavailableError(reason))).toEqual([]);
     expect((await database.execute('select 1')).rowCount).toBe(1);
+    expect(warnSpy).toHaveBeenCalledWith(expect.stringContaining('Connection lost'));
   });
 });

@@ -1,16 +1,18 @@
-import { readdir } from 'node:fs/promises';
 import { countBy, groupBy } from 'es-toolkit';
 import { Disk } from 'flydrive';
 import { describe, expect, it, vi } from 'vitest';
+import { DEMO_EMAILS } from '../../dev/demo/accounts.data.js';
 import { seedDemoData } from '../../dev/demo/seed-demo-data.js';
 import { getAllowedStatuses } from '../../src/applications/status-transitions.js';
 import { applicationEvents, applications, deliveries, jobs, users } from '../../src/database/tables/index.js';
-import { application, clock, database, storageDirectory } from '../support/test-server.js';
+import { signIn } from '../auth/sign-in-requests.js';
+import { listNotifications } from '../notifications/fixtures.js';
+import { listStoredFiles } from '../support/files.js';
+import { application, clock, database } from '../support/test-server.js';
 
 async function countStoredData() {
-  const entries = await readdir(storageDirectory, { recursive: true, withFileTypes: true });
   return {
-    fileCount: entries.filter((entry) => entry.isFile()).length,
+    fileCount: (await listStoredFiles()).length,
     userCount: await database.$count(users),
     jobCount: await database.$count(jobs),
     deliveryCount: await database.$count(deliveries),
@@ -40,6 +42,23 @@ describe('seedDemoData', () => {
     expect(new Set(rows.map(({ status }) => status))).toEqual(new Set(applications.status.enumValues));
     expect(jobRows.filter((job) => job.applicantCount !== (applicantCounts[job.id] ?? 0))).toEqual([]);
     expect(rows.filter((row) => !isValidHistory(row, histories[row.id], jobsById.get(row.jobId)))).toEqual([]);
+  });
+
+  it('gives the demo seeker, who is not a member, a digest and no instant alert', async () => {
+    await seedDemoData(application);
+
+    const notifications = await listNotifications(await signIn(DEMO_EMAILS.seeker));
+
+    expect(new Set(notifications.map(({ kind }) => kind))).toEqual(new Set(['status', 'digest']));
+  });
+
+  it("stores the skills of the demo seeker's résumé", async () => {
+    await seedDemoData(application);
+    const { client } = await signIn(DEMO_EMAILS.seeker);
+
+    const { body } = await client.get('/profile/resume/skills');
+
+    expect(body.skills).toContain('Java');
   });
 
   it('adds nothing on a second run', async () => {

@@ -15,6 +15,11 @@ export async function startDatabaseProxy(databaseUrl) {
     pipeline(socket, connect(target), socket, () => sockets.delete(socket));
   });
 
+  /** Stops forwarding on the open connections without closing them. */
+  function pauseConnections() {
+    sockets.forEach((socket) => socket.unpipe());
+  }
+
   function stop() {
     server.close();
     sockets.forEach((socket) => socket.destroy());
@@ -23,5 +28,10 @@ export async function startDatabaseProxy(databaseUrl) {
 
   await once(server.listen(0, '127.0.0.1'), 'listening');
   url.host = `127.0.0.1:${server.address().port}`;
-  return { url: url.href, stop, restart: () => once(server.listen(url.port, url.hostname), 'listening') };
+  return {
+    url: url.href,
+    pauseConnections,
+    stop,
+    restart: () => once(server.listen(url.port, url.hostname), 'listening'),
+  };
 }

@@ -3,8 +3,8 @@ import { describe, expect, it } from 'vitest';
 import { applicationEvents, applications, deliveries, jobs, notifications } from '../../src/database/tables/index.js';
 import { createApplicationWithDevice, createMember, createSubscriber } from '../notifications/fixtures.js';
 import { startPushRelay } from '../notifications/push-relay.js';
-import { createJob, createSeeker } from '../support/factories.js';
-import { countQueuedTasks, waitUntil } from '../support/tasks.js';
+import { createJob, createJobApplication, createSeeker } from '../support/factories.js';
+import { countQueuedTasks, waitForBlockedConnections, waitUntil } from '../support/tasks.js';
 import { database, databaseUrl, inbox } from '../support/test-server.js';
 import { startDatabaseProxy } from './database-proxy.js';
 import { startServerProcess } from './server-process.js';
@@ -25,12 +25,22 @@ async function applyDuringFault(client, job, causeFault) {
   await database.transaction(async (transaction) => {
     await transaction.execute(sql`lock table ${applicationEvents}`);
     pendingResponse = client.post(`/jobs/${job.id}/apply`).catch((error) => error);
-    const isWaitingForTable = sql`datname = current_database() and wait_event = 'relation'`;
-    await waitUntil(async () => expect(await database.$count(sql`pg_stat_activity`, isWaitingForTable)).toBe(1));
+    await waitForBlockedConnections(1);
     await causeFault();
   });
   return pendingResponse;
 }
+
+describe('start-up', () => {
+  it('logs no warning by the time that the workers have run a push task', async () => {
+    await createJobApplication({ status: 'shortlisted' });
+
+    const server = await startServerProcess();
+    await waitUntilQueueIsEmpty();
+
+    expect(server.logLines.filter((line) => JSON.parse(line).level !== 'log')).toEqual([]);
+  });
+});
 
 describe('two instances', () => {
   it('deliver each notification once on each channel', async () => {

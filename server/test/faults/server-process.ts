@@ -54,13 +54,15 @@ export async function startServerProcess(variables = {}) {
   }
   onTestFinished(() => stop('SIGKILL'));
 
-  const url = `http://127.0.0.1:${await readListeningPort(childProcess)}`;
-  return { stop, createClient: (user) => supertest.agent(url).auth(user.token, { type: 'bearer' }) };
+  const logLines = [];
+  const logReader = createInterface(childProcess.stdout).on('line', (line) => logLines.push(line));
+  const url = `http://127.0.0.1:${await readListeningPort(logReader, childProcess.stderr)}`;
+  return { stop, logLines, createClient: (user) => supertest.agent(url).auth(user.token, { type: 'bearer' }) };
 }
 
-function readListeningPort({ stdout, stderr }) {
+function readListeningPort(logReader, stderr) {
   return new Promise((resolve, reject) => {
-    createInterface(stdout).on('line', (line) => {
+    logReader.on('line', (line) => {
       const port = /Listening on port (\d+)/.exec(line)?.[1];
       if (port) {
         resolve(port);

@@ -1,21 +1,12 @@
-import { readdir } from 'node:fs/promises';
-import { join } from 'node:path';
 import { Disk } from 'flydrive';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
-import { createPdf } from '../../dev/create-pdf.js';
 import { Mailer } from '../../src/mail/mailer.js';
 import { TaskRunnerService } from '../../src/queue/task-runner.service.js';
 import { createMember } from '../notifications/fixtures.js';
 import { createClient, createJob, createNewSeeker } from '../support/factories.js';
+import { createPdf, listStoredFiles } from '../support/files.js';
 import { waitUntil } from '../support/tasks.js';
-import {
-  application,
-  inbox,
-  pushSender,
-  startTestApplication,
-  stopTestApplication,
-  storageDirectory,
-} from '../support/test-server.js';
+import { application, inbox, pushSender, startTestApplication, stopTestApplication } from '../support/test-server.js';
 
 /** More than any worker pool or connection pool holds. */
 const MEMBER_COUNT = 30;
@@ -65,7 +56,7 @@ describe('a hung push relay', () => {
 describe('full storage', () => {
   it('gives 503, removes the partial file and keeps the previous résumé', async () => {
     const { client } = await createNewSeeker();
-    const pdf = await createPdf('Java');
+    const pdf = await createPdf();
     await client.put('/profile/resume').attach('file', pdf, 'previous.pdf').expect(200);
     const disk = application.get(Disk);
     vi.spyOn(disk, 'put').mockImplementationOnce(async (key, bytes) => {
@@ -76,6 +67,6 @@ describe('full storage', () => {
     await client.put('/profile/resume').attach('file', pdf, 'next.pdf').expect(503);
 
     expect((await client.get('/profile')).body.resumeFileName).toBe('previous.pdf');
-    expect(await readdir(join(storageDirectory, 'resumes'))).toHaveLength(1);
+    expect(await listStoredFiles()).toHaveLength(1);
   });
 });

@@ -1,8 +1,8 @@
 import { Controller, Get } from '@nestjs/common';
 import { describe, expect, it, vi } from 'vitest';
 import { HealthModule } from '../../src/health/health.module.js';
-import { countStatuses } from '../auth/sign-in-requests.js';
 import { createClient, createUser } from '../support/factories.js';
+import { countStatuses } from '../support/requests.js';
 import { startTestApplication } from '../support/test-server.js';
 
 function startLimitedApplication(variables = {}) {

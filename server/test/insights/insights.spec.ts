@@ -1,11 +1,12 @@
 import { describe, expect, it } from 'vitest';
 import {
-  createAdmin,
   createJob,
   createJobApplication,
   createNewSeeker,
   createRecruiter,
   createSeeker,
+  moderateCompany,
+  moderateJob,
   updateJob,
 } from '../support/factories.js';
 import { clock } from '../support/test-server.js';
@@ -144,15 +145,14 @@ describe('skill recommendations', () => {
   });
 
   it('leaves out jobs that are not listed and skills outside the catalog', async () => {
-    const admin = await createAdmin();
     const [closedJob, removedJob, suspendedJob] = await Promise.all(
       ['AWS', 'Docker', 'Kafka'].map((skill) => createJob({ skills: [skill] })),
     );
     await createJob({ skills: ['Redis'], status: 'draft' });
     await createJob({ skills: ['Tally Prime'] });
     await updateJob(closedJob, { status: 'closed' });
-    await admin.client.patch(`/admin/jobs/${removedJob.id}`).send({ removed: true, reason: 'Fake job' });
-    await admin.client.patch(`/admin/companies/${suspendedJob.recruiter.company.id}`).send({ suspended: true });
+    await moderateJob(removedJob, { removed: true });
+    await moderateCompany(suspendedJob.company, { suspended: true });
 
     expect((await getInsights(await createSeeker(MATCHING_PROFILE))).skillRecommendations).toEqual([]);
   });

@@ -1,15 +1,11 @@
 import { describe, expect, it } from 'vitest';
-import { createJob, createRecruiter, createUser, VALID_JOB_FIELDS } from '../support/factories.js';
+import { createJob, createRecruiter, createSkillNames, createUser, VALID_JOB_FIELDS } from '../support/factories.js';
 import { clock } from '../support/test-server.js';
 
 const FIFTEEN_CITIES =
   'Pune Mumbai Delhi Noida Gurugram Chennai Bengaluru Hyderabad Kolkata Jaipur Indore Kochi Nagpur Surat Lucknow'.split(
     ' ',
   );
-
-function createSkillNames(skillCount) {
-  return Array.from({ length: skillCount }, (_, index) => `Skill ${index}`);
-}
 
 describe('POST /jobs', () => {
   it('publishes a job with the current time and no applicants', async () => {

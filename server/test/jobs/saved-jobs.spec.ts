@@ -1,12 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import {
-  createJob,
-  createRecruiter,
-  createSeeker,
-  listItemIds,
-  moderateJob,
-  UNLISTING_CASES,
-} from '../support/factories.js';
+import { createJob, createRecruiter, createSeeker, moderateJob, UNLISTING_CASES } from '../support/factories.js';
+import { listItemIds } from '../support/requests.js';
 import { clock } from '../support/test-server.js';
 
 function saveJob(seeker, job) {

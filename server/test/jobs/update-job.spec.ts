@@ -1,12 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import {
-  createJob,
-  createJobApplication,
-  createRecruiter,
-  createSeeker,
-  listItemIds,
-  updateJob,
-} from '../support/factories.js';
+import { createJob, createJobApplication, createRecruiter, createSeeker, updateJob } from '../support/factories.js';
+import { listItemIds } from '../support/requests.js';
 import { clock } from '../support/test-server.js';
 
 function patchJob(job, changes) {

@@ -5,12 +5,12 @@ import {
   createJobApplication,
   createRecruiter,
   createSeeker,
-  listItemIds,
   moderateCompany,
   reportJob,
   updateJob,
   VALID_JOB_FIELDS,
 } from '../support/factories.js';
+import { listItemIds } from '../support/requests.js';
 import { clock } from '../support/test-server.js';
 
 describe('GET /admin/companies', () => {

@@ -4,11 +4,12 @@ import {
   createJob,
   createRecruiter,
   createSeeker,
-  listItemIds,
+  moderateCompany,
   moderateJob,
   reportJob,
   updateJob,
 } from '../support/factories.js';
+import { listItemIds } from '../support/requests.js';
 import { clock } from '../support/test-server.js';
 
 const REMOVAL = { removed: true, reason: 'Asks for a fee.' };
@@ -36,6 +37,18 @@ describe('GET /admin/jobs', () => {
     await moderateJob(job, REMOVAL);
 
     expect(await listItemIds(await createAdmin(), '/admin/jobs', { query })).toEqual([job.id]);
+  });
+
+  it.each([true, false])('gives company.suspended as %s in the list and the review', async (suspended) => {
+    const admin = await createAdmin();
+    const job = await createJob();
+    await moderateCompany(job.company, { suspended });
+
+    const list = await admin.client.get('/admin/jobs');
+    const review = await admin.client.get(`/admin/jobs/${job.id}`);
+
+    expect(list.body.items).toMatchObject([{ company: { suspended } }]);
+    expect(review.body).toMatchObject({ company: { suspended } });
   });
 
   it("lists one company's jobs without its drafts", async () => {

@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { createAdmin, createJob, createNewSeeker, moderateJob, reportJob } from '../support/factories.js';
+import { countStatuses } from '../support/requests.js';
 import { clock } from '../support/test-server.js';
 
 async function getJobReview(job) {
@@ -37,9 +38,9 @@ describe('POST /jobs/:id/reports', () => {
     const seeker = await createNewSeeker();
     const job = await createJob();
 
-    const responses = await Promise.all(Array.from({ length: 4 }, () => postReport(seeker, job)));
+    const statusCounts = await countStatuses(4, () => postReport(seeker, job));
 
-    expect(responses.map(({ status }) => status).toSorted()).toEqual([204, 409, 409, 409]);
+    expect(statusCounts).toEqual({ 204: 1, 409: 3 });
     expect(await getJobReview(job)).toMatchObject({ openReportCount: 1 });
   });
 

@@ -31,6 +31,13 @@ describe('an alert e-mail', () => {
     expect(mail[part]).toContain(PUBLIC_URL + unsubscribePath);
   });
 
+  it('makes each link 44 px high', async () => {
+    const { mail } = await receiveAlertMail();
+
+    const expectedLink = expect.stringContaining('display:inline-block;line-height:44px');
+    expect(mail.html.match(/<a [^>]+>/g)).toEqual([expectedLink, expectedLink]);
+  });
+
   it('has the one-click unsubscribe headers of RFC 8058', async () => {
     const { mail, unsubscribePath } = await receiveAlertMail();
 
@@ -66,6 +73,15 @@ describe('/unsubscribe/:token', () => {
 
     expect(response.text).toContain('<form method="post">');
     expect(await getSettings(member)).toMatchObject({ alertEmails: true });
+  });
+
+  it('has a content security policy that lets the form post over http', async () => {
+    const { unsubscribePath } = await receiveAlertMail();
+
+    const { headers } = await createClient().get(unsubscribePath);
+
+    expect(headers['content-security-policy']).toContain("form-action 'self'");
+    expect(headers['content-security-policy']).not.toContain('upgrade-insecure-requests');
   });
 
   it("turns off only alert e-mails on a mail client's POST, also months later", async () => {

@@ -25,7 +25,7 @@ describe('GET /notifications', () => {
 
     expect(await listNotifications(jobApplication.seeker)).toMatchObject([
       { title: 'You have an offer', applicationId: jobApplication.id, sentAt: clock.now().toISOString(), read: false },
-      { title: "You've been shortlisted" },
+      { title: "You've been shortlisted", userId: jobApplication.seeker.id },
     ]);
   });
 

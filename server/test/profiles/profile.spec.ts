@@ -1,13 +1,9 @@
 import { describe, expect, it } from 'vitest';
-import { createNewSeeker } from '../support/factories.js';
+import { createNewSeeker, createSkillNames } from '../support/factories.js';
 import { uploadPhoto, uploadResume } from '../support/files.js';
 import { clock } from '../support/test-server.js';
 
 const REQUIRED_FIELDS = { name: 'Asha Kulkarni', currentCity: 'Pune', skills: ['Java'] };
-
-function createSkillNames(skillCount) {
-  return Array.from({ length: skillCount }, (_, index) => `Skill ${index}`);
-}
 
 /** Sends each update as one new seeker, and returns the seeker with the last response's body. */
 async function updateNewProfile(...updates) {

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { SigningService } from '../../src/signing/signing.service.js';
-import { createAdmin, createClient, createJobApplication } from '../support/factories.js';
+import { createClient, createJobApplication, moderateCompany } from '../support/factories.js';
 import { uploadResume } from '../support/files.js';
 import { application, clock } from '../support/test-server.js';
 
@@ -50,9 +50,8 @@ describe('GET /resumes/:token', () => {
 
   it('stops working when the company is suspended', async () => {
     const { recruiter, resumeUrl } = await shareResume();
-    const admin = await createAdmin();
 
-    await admin.client.patch(`/admin/companies/${recruiter.company.id}`).send({ suspended: true }).expect(200);
+    await moderateCompany(recruiter.company, { suspended: true });
 
     await createClient().get(resumeUrl).expect(404);
   });

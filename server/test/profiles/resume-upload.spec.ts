@@ -1,5 +1,6 @@
 import { Disk } from 'flydrive';
 import { describe, expect, it, vi } from 'vitest';
+import { PdfReaderService } from '../../src/files/pdf-reader.service.js';
 import { createClient, createNewSeeker } from '../support/factories.js';
 import { createImage, createPdf, listStoredFiles, padFile, uploadResume } from '../support/files.js';
 import { runQueuedTasks } from '../support/tasks.js';
@@ -140,6 +141,24 @@ describe('GET /profile/resume/skills', () => {
     await uploadResume(seeker, { bytes: await createPdf({ columns }) });
 
     await seeker.client.get('/profile/resume/skills').expect(200, { skills: ['Go', 'React', 'Docker'], hasText: true });
+  });
+
+  it('parses the PDF only at upload', async () => {
+    const seeker = await createNewSeeker();
+    await uploadResume(seeker);
+    const extractTextSpy = vi.spyOn(application.get(PdfReaderService), 'extractText');
+
+    await seeker.client.get('/profile/resume/skills').expect(200, { skills: ['Java'], hasText: true });
+
+    expect(extractTextSpy).not.toHaveBeenCalled();
+  });
+
+  it('gives the skills of the latest résumé', async () => {
+    const seeker = await createNewSeeker();
+    await uploadResume(seeker);
+    await uploadResume(seeker, { bytes: await createPdf({ columns: ['Python developer'] }) });
+
+    await seeker.client.get('/profile/resume/skills').expect(200, { skills: ['Python'], hasText: true });
   });
 
   it('reports a PDF without text', async () => {

@@ -78,6 +78,7 @@ describe('openapi.json', () => {
     ['/jobs/{id}/applicants.csv', APPLICANT_FILTER_PARAMETERS],
     ['/applications', [...PAGE_PARAMETERS, 'stage']],
     ['/saved-jobs', PAGE_PARAMETERS],
+    ['/alerts', PAGE_PARAMETERS],
     ['/notifications', PAGE_PARAMETERS],
     ['/company/jobs', [...PAGE_PARAMETERS, 'status']],
     ['/admin/companies', [...PAGE_PARAMETERS, 'query']],

@@ -1,14 +1,11 @@
 import { basename } from 'node:path/posix';
-import sharp from 'sharp';
-import { createPdf } from '../../dev/create-pdf.js';
 import { SigningService } from '../../src/signing/signing.service.js';
 import { createAdmin, createClient, createJob, createJobApplication, createUser } from '../support/factories.js';
+import { createImage, createPdf, uploadResume } from '../support/files.js';
 import { application } from '../support/test-server.js';
 
-export const PDF_BYTES = await createPdf('Java');
-export const PNG_BYTES = await sharp({ create: { width: 8, height: 8, channels: 3, background: 'blue' } })
-  .png()
-  .toBuffer();
+export const PDF_BYTES = await createPdf();
+export const PNG_BYTES = await createImage().png().toBuffer();
 
 /** Creates one caller of each kind. The seeker has a shortlisted application to the recruiter's job. */
 export async function createRouteFixtures() {
@@ -25,7 +22,7 @@ export async function createRouteFixtures() {
 }
 
 /** Each function gives the path parameter of an existing resource that the fixtures' seeker or recruiter owns. */
-export const PATH_PARAMETER_GETTERS = {
+const PATH_PARAMETER_GETTERS = {
   job: ({ job }) => job.id,
   company: ({ job }) => job.companyId,
   application: ({ applicationId }) => applicationId,
@@ -34,16 +31,12 @@ export const PATH_PARAMETER_GETTERS = {
   alert: async ({ seeker }) => (await seeker.client.post('/alerts').send({ keyword: 'java' })).body.id,
   notification: async ({ seeker }) => (await seeker.client.get('/notifications')).body.items[0].id,
   unsubscribeToken: ({ seeker }) => application.get(SigningService).signToken('unsubscribe', { userId: seeker.id }),
-  resumeToken: async (fixtures) => basename((await uploadResume(fixtures)).body.resumeUrl),
+  resumeToken: async ({ seeker }) => basename((await uploadResume(seeker)).body.resumeUrl),
   image: async ({ recruiter }) => {
     const { body } = await recruiter.client.put('/company/logo').attach('file', PNG_BYTES, 'logo.png');
     return basename(body.logoUrl, '.webp');
   },
 };
-
-export function uploadResume({ seeker }) {
-  return seeker.client.put('/profile/resume').attach('file', PDF_BYTES, 'resume.pdf').expect(200);
-}
 
 /** Returns the operation's path, with `parameter` in place of its placeholder. */
 export function formatPath({ path }, parameter) {

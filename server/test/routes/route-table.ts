@@ -1,7 +1,9 @@
 import { createFakeReceiptId } from '../../dev/fakes/fake-receipt-verifier.js';
+import { receiveCode } from '../auth/sign-in-requests.js';
+import { buyMembership } from '../notifications/fixtures.js';
 import { VALID_JOB_FIELDS } from '../support/factories.js';
-import { inbox } from '../support/test-server.js';
-import { PDF_BYTES, PNG_BYTES, uploadResume } from './route-fixtures.js';
+import { uploadResume } from '../support/files.js';
+import { PDF_BYTES, PNG_BYTES } from './route-fixtures.js';
 
 const SIGNED_IN = ['noRole', 'admin', 'recruiter', 'seeker'];
 export const ANYONE = ['noSession', ...SIGNED_IN];
@@ -9,9 +11,8 @@ const SEEKER = ['seeker'];
 const RECRUITER = ['recruiter'];
 const ADMIN = ['admin'];
 
-async function createSignInBody({ noSession, seeker: { email } }) {
-  await noSession.client.post('/auth/code').send({ email }).expect(204);
-  return { email, code: inbox.mails.at(-1).text.match(/\d{6}/)[0] };
+async function createSignInBody({ seeker: { email } }) {
+  return { email, code: await receiveCode(email) };
 }
 
 /**
@@ -59,7 +60,7 @@ export const ROUTE_TABLE = {
   'DELETE /profile/photo': { callers: SEEKER },
   'PUT /profile/resume': { callers: SEEKER, file: PDF_BYTES },
   'DELETE /profile/resume': { callers: SEEKER },
-  'GET /profile/resume/skills': { callers: SEEKER, setUp: uploadResume },
+  'GET /profile/resume/skills': { callers: SEEKER, setUp: ({ seeker }) => uploadResume(seeker) },
   'GET /feed': { callers: SEEKER },
   'GET /jobs': { callers: SEEKER },
   'GET /saved-jobs': { callers: SEEKER },
@@ -85,7 +86,7 @@ export const ROUTE_TABLE = {
   'POST /membership': { callers: SEEKER, getBody: () => ({ storeReceiptId: createFakeReceiptId() }) },
   'DELETE /membership': {
     callers: SEEKER,
-    setUp: ({ seeker }) => seeker.client.post('/membership').send({ storeReceiptId: createFakeReceiptId() }),
+    setUp: ({ seeker }) => buyMembership(seeker),
   },
 
   'PATCH /applications/{id}/status': {

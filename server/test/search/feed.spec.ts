@@ -1,8 +1,9 @@
 import { describe, expect, it, vi } from 'vitest';
 import { JobRankingService } from '../../src/search/job-ranking.service.js';
 import { createJob, createJobApplication, createNewSeeker, createSeeker, updateJob } from '../support/factories.js';
+import { listAllItems } from '../support/requests.js';
 import { application, clock } from '../support/test-server.js';
-import { createJobs, getPage, getTitles, listAllItems } from './search-helpers.js';
+import { createJobs, getPage, getTitles } from './search-helpers.js';
 
 describe('GET /feed', () => {
   it('holds the jobs that share a skill or lie in a preferred domain', async () => {

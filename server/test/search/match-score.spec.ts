@@ -1,15 +1,11 @@
 import { describe, expect, it } from 'vitest';
-import { createJob, createSeeker } from '../support/factories.js';
+import { createJob, createSeeker, createSkillNames } from '../support/factories.js';
 import { getPage } from './search-helpers.js';
 
 async function getScoredJob(profile, jobFields) {
   const seeker = await createSeeker(profile);
   const job = await createJob(jobFields);
   return getPage(seeker, `/jobs/${job.id}`);
-}
-
-function createSkillNames(count) {
-  return Array.from({ length: count }, (_value, index) => `Skill ${index}`);
 }
 
 describe('skill points', () => {

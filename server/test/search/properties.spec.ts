@@ -8,8 +8,9 @@ import { bindSeeker } from '../../src/matching/match-score.js';
 import { getProfileRow } from '../../src/profiles/profile-rows.js';
 import { JobRankingService } from '../../src/search/job-ranking.service.js';
 import { createJob, createSeeker } from '../support/factories.js';
+import { listAllItems } from '../support/requests.js';
 import { application, clock, database } from '../support/test-server.js';
-import { createJobs, getPage, listAllItems } from './search-helpers.js';
+import { createJobs, getPage } from './search-helpers.js';
 
 const SEED = 20_270_110;
 const SKILLS = ['Java', 'JavaScript', 'AWS', 'SQL', 'React', 'Go', 'C', 'C++', 'Docker', 'Figma', 'Ledger Tool'];

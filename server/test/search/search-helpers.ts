@@ -27,15 +27,3 @@ export async function searchJobs(query) {
 export async function searchTitles(query) {
   return getTitles(await searchJobs(query)).toSorted();
 }
-
-/** Follows `nextCursor` to the end of the list. */
-export async function listAllItems(seeker, path, query) {
-  const items = [];
-  let cursor;
-  do {
-    const page = await getPage(seeker, path, { ...query, cursor });
-    items.push(...page.items);
-    cursor = page.nextCursor;
-  } while (cursor);
-  return items;
-}

@@ -1,8 +1,9 @@
 import { describe, expect, it } from 'vitest';
 import { jobs } from '../../src/database/tables/index.js';
 import { createJob, createSeeker } from '../support/factories.js';
+import { listAllItems } from '../support/requests.js';
 import { clock, database } from '../support/test-server.js';
-import { createJobs, getPage, getTitles, listAllItems, searchJobs, searchTitles } from './search-helpers.js';
+import { createJobs, getPage, getTitles, searchJobs, searchTitles } from './search-helpers.js';
 
 async function createIdenticalJobs(jobCount) {
   await createJob();

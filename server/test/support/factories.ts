@@ -121,9 +121,6 @@ export const UNLISTING_CASES = [
   ['belongs to a suspended company', (job) => moderateCompany(job.company, { suspended: true })],
 ];
 
-/** Returns the ids in a list, following `nextCursor` to the last page. */
-export async function listItemIds(user, path, query = {}) {
-  const { body } = await user.client.get(path).query(query).expect(200);
-  const laterIds = body.nextCursor ? await listItemIds(user, path, { ...query, cursor: body.nextCursor }) : [];
-  return [...body.items.map(({ id }) => id), ...laterIds];
+export function createSkillNames(skillCount) {
+  return Array.from({ length: skillCount }, (_, index) => `Skill ${index}`);
 }

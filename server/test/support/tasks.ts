@@ -1,9 +1,9 @@
 import { sql } from 'drizzle-orm';
 import { runOnce } from 'graphile-worker';
-import { vi } from 'vitest';
+import { expect, vi } from 'vitest';
 import { queueLogger } from '../../src/queue/queue-logger.js';
 import { TaskQueueService } from '../../src/queue/task-queue.service.js';
-import { TaskRegistryService } from '../../src/queue/task-registry.service.js';
+import { TaskRegistryService, toTaskList } from '../../src/queue/task-registry.service.js';
 import { application, database } from './test-server.js';
 
 const WAIT_OPTIONS = { timeout: 40_000, interval: 50 };
@@ -18,7 +18,7 @@ export async function runQueuedTasks(instance = application) {
     pgPool: database.pool,
     logger: queueLogger,
     noHandleSignals: true,
-    taskList: Object.fromEntries(tasks.map(({ definition, execute }) => [definition.name, execute])),
+    taskList: toTaskList(tasks),
   });
 }
 
@@ -35,4 +35,10 @@ export function waitUntil(assertion) {
 
 export function countQueuedTasks() {
   return database.$count(sql`graphile_worker.jobs`);
+}
+
+/** Waits until `expectedCount` connections to the test database are blocked on a lock. */
+export function waitForBlockedConnections(expectedCount) {
+  const isBlocked = sql`datname = current_database() and wait_event_type = 'Lock'`;
+  return waitUntil(async () => expect(await database.$count(sql`pg_stat_activity`, isBlocked)).toBe(expectedCount));
 }

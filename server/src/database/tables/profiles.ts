@@ -32,6 +32,8 @@ export const profiles = pgTable('profiles', {
   resumeKey: text(),
   resumeFileName: text(),
   resumeUploadedAt: timestampMs(),
+  /** The catalog skills found at upload. Null when the PDF has no text. */
+  resumeSkills: text().array(),
   onboardingStep: integer().notNull().default(1),
   onboardingCompletedAt: timestampMs(),
 });
