@@ -137,6 +137,7 @@ CREATE TABLE "jobs" (
 	"title" text NOT NULL,
 	"skills" text[] NOT NULL,
 	"removal_reason" text,
+	"idempotency_key" text,
 	"description" text NOT NULL,
 	"search_vector" "tsvector" NOT NULL
 );
@@ -290,6 +291,7 @@ CREATE INDEX "job_skills_job_id_index" ON "job_skills" USING btree ("job_id");--
 CREATE INDEX "job_skills_bound_index" ON "job_skills" USING btree ("skill_id","max_skill_points","job_id","min_exp_years","max_exp_years","job_skill_ids");--> statement-breakpoint
 CREATE INDEX "search_terms_term_index" ON "search_terms" USING gist ("term" gist_trgm_ops);--> statement-breakpoint
 CREATE INDEX "jobs_company_index" ON "jobs" USING btree ("company_id","id","status","removed","open_report_count");--> statement-breakpoint
+CREATE INDEX "jobs_idempotency_key_index" ON "jobs" USING btree ("idempotency_key");--> statement-breakpoint
 CREATE INDEX "jobs_newest_index" ON "jobs" USING btree ("posted_at","id") WHERE "jobs"."status" = 'open' and not "jobs"."removed";--> statement-breakpoint
 CREATE INDEX "jobs_domain_index" ON "jobs" USING btree ("domain") WHERE "jobs"."status" = 'open' and not "jobs"."removed";--> statement-breakpoint
 CREATE INDEX "jobs_skill_count_index" ON "jobs" USING btree (cardinality("skill_ids"));--> statement-breakpoint

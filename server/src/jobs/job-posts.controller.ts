@@ -7,6 +7,7 @@ import {
   companyJobPageSchema,
   type CompanyJobsQuery,
   companyJobsQuerySchema,
+  type CreateJobRequest,
   createJobRequestSchema,
   type JobFields,
   type JobPost,
@@ -36,7 +37,7 @@ export class JobPostsController {
   @JsonResponse(jobPostSchema, HttpStatus.CREATED)
   createJob(
     @CurrentUserId() recruiterId: string,
-    @Body({ schema: createJobRequestSchema }) fields: JobFields,
+    @Body({ schema: createJobRequestSchema }) fields: CreateJobRequest,
   ): Promise<JobPost> {
     return this.jobPostsService.createJob(recruiterId, fields);
   }

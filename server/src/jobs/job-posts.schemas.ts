@@ -3,6 +3,7 @@ import { createCityListSchema, domainSchema, skillListSchema } from '../catalog/
 import {
   createMultilineTextSchema,
   createNameSchema,
+  createTextSchema,
   experienceYearsSchema,
   salaryLpaSchema,
   timestampSchema,
@@ -14,6 +15,7 @@ const MIN_TITLE_LENGTH = 3;
 const MAX_TITLE_LENGTH = 100;
 const MAX_CITY_COUNT = 15;
 const MAX_DESCRIPTION_LENGTH = 10_000;
+const MAX_IDEMPOTENCY_KEY_LENGTH = 100;
 
 const jobFieldsSchema = z.object({
   title: createNameSchema('The job title', MAX_TITLE_LENGTH).min(
@@ -43,8 +45,12 @@ export const createJobRequestSchema = jobFieldsSchema
     salaryMaxLpa: shape.salaryMaxLpa.default(null),
     description: shape.description.default(''),
     status: shape.status.default('open'),
+    idempotencyKey: createTextSchema('The idempotency key', MAX_IDEMPOTENCY_KEY_LENGTH)
+      .optional()
+      .describe('A request that repeats a key updates the job that the first one created.'),
   })
   .meta({ id: 'CreateJobRequest' });
+export type CreateJobRequest = z.output<typeof createJobRequestSchema>;
 
 export const updateJobRequestSchema = jobFieldsSchema.partial().meta({ id: 'UpdateJobRequest' });
 

@@ -1,5 +1,5 @@
 import { ConflictException, Injectable, NotFoundException } from '@nestjs/common';
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { SkillsService } from '../catalog/skills.service.js';
 import { Clock } from '../common/clock.js';
 import { assertNotSuspended, COMPANY_REQUIRED_MESSAGE, lockOwnedCompany } from '../companies/company-rows.js';
@@ -9,7 +9,7 @@ import { type CompanyRow, type JobRow, jobs } from '../database/tables/index.js'
 import { JobIndexService } from '../matching/job-index.service.js';
 import { buildSearchVector } from '../matching/text-search.js';
 import { TaskQueueService } from '../queue/task-queue.service.js';
-import type { JobFields, JobPost } from './job-posts.schemas.js';
+import type { CreateJobRequest, JobFields, JobPost } from './job-posts.schemas.js';
 import { JOB_NOT_FOUND_MESSAGE, toJobPost } from './job-rows.js';
 import { assertEditable, assertValidJob } from './job-rules.js';
 import { MATCH_ALERTS_TASK } from './match-alerts.task.js';
@@ -25,13 +25,23 @@ export class JobPostsService {
     private readonly taskQueueService: TaskQueueService,
   ) {}
 
-  async createJob(recruiterId: string, fields: JobFields): Promise<JobPost> {
+  async createJob(recruiterId: string, fields: CreateJobRequest): Promise<JobPost> {
     return this.database.transaction(async (transaction) => {
       const company = await lockOwnedCompany(transaction, recruiterId);
       if (!company) {
         throw new ConflictException(COMPANY_REQUIRED_MESSAGE);
       }
-      return this.saveJob(transaction, company, { ...fields, createdAt: this.clock.now(), postedAt: null });
+
+      const earlierJob = await this.lockJobByIdempotencyKey(transaction, company.id, fields.idempotencyKey);
+      if (earlierJob) {
+        assertEditable(earlierJob, fields.status);
+      }
+      return this.saveJob(transaction, company, {
+        createdAt: this.clock.now(),
+        postedAt: null,
+        ...earlierJob,
+        ...fields,
+      });
     });
   }
 
@@ -51,6 +61,23 @@ export class JobPostsService {
       }
       await transaction.delete(jobs).where(eq(jobs.id, jobId));
     });
+  }
+
+  private async lockJobByIdempotencyKey(
+    transaction: Transaction,
+    companyId: string,
+    idempotencyKey: string | undefined,
+  ): Promise<JobRow | undefined> {
+    if (!idempotencyKey) {
+      return undefined;
+    }
+
+    const [job] = await transaction
+      .select()
+      .from(jobs)
+      .where(and(eq(jobs.companyId, companyId), eq(jobs.idempotencyKey, idempotencyKey)))
+      .for('no key update');
+    return job;
   }
 
   private async lockOwnedJob(

@@ -21,6 +21,22 @@ describe('POST /jobs', () => {
     });
   });
 
+  it('updates the first job when a request repeats its idempotency key', async () => {
+    const { id, recruiter } = await createJob({ idempotencyKey: 'key-1' });
+
+    const retriedJob = await createJob({ recruiter, idempotencyKey: 'key-1', title: 'Staff Engineer' });
+
+    expect(retriedJob).toMatchObject({ id, title: 'Staff Engineer' });
+  });
+
+  it("creates a new job for another company's idempotency key", async () => {
+    const firstJob = await createJob({ idempotencyKey: 'key-1' });
+
+    const secondJob = await createJob({ idempotencyKey: 'key-1' });
+
+    expect(secondJob.id).not.toBe(firstJob.id);
+  });
+
   it('stores each skill and city once, under its canonical name', async () => {
     const job = await createJob({ skills: ['reactjs', 'React.js', 'Quux ERP'], cities: ['bangalore', 'Bengaluru'] });
 

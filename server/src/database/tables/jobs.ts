@@ -36,6 +36,7 @@ export const jobs = pgTable(
     title: text().notNull(),
     skills: text().array().notNull(),
     removalReason: text(),
+    idempotencyKey: text(),
     description: text().notNull(),
     searchVector: tsvector().notNull(),
   },
@@ -44,6 +45,7 @@ export const jobs = pgTable(
     return [
       // The last three columns give a company's counts in an index-only scan.
       index('jobs_company_index').on(table.companyId, table.id, table.status, table.removed, table.openReportCount),
+      index().on(table.idempotencyKey),
       index('jobs_newest_index').on(table.postedAt, table.id).where(isOpen),
       index().on(table.domain).where(isOpen),
       index('jobs_skill_count_index').on(sql`cardinality(${table.skillIds})`),
