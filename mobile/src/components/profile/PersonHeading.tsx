@@ -7,8 +7,9 @@ import { AppText, Caption } from '../base/AppText';
 import { Avatar } from '../base/Avatar';
 import { Column, Row } from '../base/Layout';
 
-/** On a narrower screen, or with larger text, the details go below the photo and take the whole width. */
+// Beyond either limit, the details go below the photo and take the whole width.
 const MIN_SINGLE_ROW_WIDTH = 360;
+const MAX_SINGLE_ROW_HEADLINE_LENGTH = 60;
 
 /** The top of a seeker's profile. `children` go at the end of the row. */
 export function PersonHeading({
@@ -16,7 +17,8 @@ export function PersonHeading({
   children,
 }: PropsWithChildren<{ profile: Profile | ApplicantProfile }>): React.JSX.Element {
   const { width, fontScale } = useWindowDimensions();
-  const isStacked = width / fontScale < MIN_SINGLE_ROW_WIDTH;
+  const isStacked =
+    width / fontScale < MIN_SINGLE_ROW_WIDTH || formatHeadline(profile).length > MAX_SINGLE_ROW_HEADLINE_LENGTH;
 
   return (
     <Column gap="sm">
