@@ -53,7 +53,7 @@ describe('describeJobFilter', () => {
   });
 
   it('describes an empty filter', () => {
-    expect(describeJobFilter(EMPTY_JOB_FILTER)).toEqual({ title: 'All new jobs', summary: 'Any location' });
+    expect(describeJobFilter(EMPTY_JOB_FILTER)).toEqual({ title: 'All new jobs', summary: 'Any\u00a0location' });
   });
 });
 
