@@ -208,6 +208,7 @@ CREATE TABLE "notifications" (
 	"body" text NOT NULL,
 	"job_id" uuid,
 	"application_id" uuid,
+	"application_status" "application_status",
 	"digest_date" date,
 	"digest_job_ids" uuid[] DEFAULT '{}' NOT NULL,
 	"sent_at" timestamp (3) with time zone NOT NULL,

@@ -1,4 +1,5 @@
 import { useMutation, type UseMutationResult, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useState } from 'react';
 import type { CompanyJob, CompanyJobPage, JobDetail, JobPost, JobStatus, UpdateJobRequest } from '../api/generated';
 import { mapItems, type PagedData, type PagedQuery } from '../api/pages';
 import { useServices } from '../context/ServicesContext';
@@ -34,9 +35,15 @@ export function useOwnedJob(jobId: string): UseQueryResult<OwnedJob> {
 export function useSaveJob(jobId: string | undefined): UseMutationResult<JobPost, Error, UpdateJobRequest> {
   const api = useApi();
   const queryClient = useQueryClient();
+  // Every attempt from one editor has the same key, so that a retry after a lost response creates no second job.
+  const [idempotencyKey] = useState(() => `${Date.now()}-${Math.random()}`);
   return useMutation({
-    mutationFn: async (fields) =>
-      (await (jobId ? api.patch<JobPost>(`/jobs/${jobId}`, fields) : api.post<JobPost>('/jobs', fields))).data,
+    async mutationFn(fields) {
+      const request = jobId
+        ? api.patch<JobPost>(`/jobs/${jobId}`, fields)
+        : api.post<JobPost>('/jobs', { ...fields, idempotencyKey });
+      return (await request).data;
+    },
     onSuccess(job) {
       updateQueries<OwnedJob>(queryClient, [...queryKeys.jobPost, job.id], () => job);
       updateQueries<PagedData<CompanyJob>>(queryClient, queryKeys.companyJobs, (data) =>

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { idSchema, timestampSchema } from '../common/field-schemas.js';
 import { createPageSchema } from '../common/pagination.js';
-import { notificationKindEnum } from '../database/tables/index.js';
+import { applicationStatusEnum, notificationKindEnum } from '../database/tables/index.js';
 
 const MAX_PUSH_TOKEN_LENGTH = 1_024;
 const MAX_READ_ID_COUNT = 100;
@@ -26,6 +26,7 @@ const notificationSchema = z
     body: z.string(),
     jobId: z.string().nullable(),
     applicationId: z.string().nullable(),
+    applicationStatus: z.enum(applicationStatusEnum.enumValues).nullable(),
     sentAt: timestampSchema,
     read: z.boolean(),
   })

@@ -55,6 +55,7 @@ export class NotificationsService {
         kind: 'status',
         userId,
         applicationId: application.id,
+        applicationStatus: application.status,
         jobId: application.jobId,
         title: STATUS_TITLES[application.status],
         body: `${jobTitle} at ${companyName}`,

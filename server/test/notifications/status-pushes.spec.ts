@@ -37,6 +37,15 @@ describe('a status change', () => {
     expect(inbox.mails).toEqual([]);
   });
 
+  it('keeps the announced status in the inbox after the application moves on', async () => {
+    const { id, seeker } = await createJobApplication({ status: 'shortlisted' });
+    await seeker.client.patch(`/applications/${id}/status`).send({ status: 'withdrawn' }).expect(200);
+
+    const response = await seeker.client.get('/notifications');
+
+    expect(response.body.items).toMatchObject([{ applicationId: id, applicationStatus: 'shortlisted' }]);
+  });
+
   it('pushes once when the recruiter opens the profile twice', async () => {
     const { id, recruiter } = await createApplicationWithDevice();
 

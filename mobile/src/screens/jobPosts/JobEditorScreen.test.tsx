@@ -59,6 +59,7 @@ describe('a new job', () => {
         salaryMaxLpa: null,
         description: 'Build the API.',
         status: 'open',
+        idempotencyKey: expect.any(String),
       },
     ]);
   });
@@ -103,6 +104,15 @@ describe('a new job', () => {
       { title: 'Platform Engineer', status: 'open' },
       { title: 'Staff Engineer', status: 'open' },
     ]);
+  });
+
+  it('repeats its idempotency key when it is retried', async () => {
+    await submitFailingJob();
+
+    await pressSnackbarAction();
+
+    const [firstAttempt, secondAttempt] = getRequestBodies('post', '/jobs');
+    expect(secondAttempt.idempotencyKey).toBe(firstAttempt.idempotencyKey);
   });
 
   it('offers no Retry once it has been submitted again', async () => {

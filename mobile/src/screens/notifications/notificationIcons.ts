@@ -1,4 +1,4 @@
-import type { InboxNotification, NotificationKind } from '../../api/generated';
+import type { ApplicationStatus, InboxNotification, NotificationKind } from '../../api/generated';
 import type { IconName } from '../../components/base/Icon';
 import { APPLICATION_STATUS_TAGS } from '../../lib/labels';
 import type { Tone } from '../../theme';
@@ -14,14 +14,15 @@ const ICONS_BY_KIND: Record<NotificationKind, NotificationIcon> = {
   digest: { name: 'newspaper', tone: 'info' },
 };
 
-/** The API names the status only in the title. A rejection keeps the neutral icon, to match its neutral title. */
-const ICONS_BY_TITLE: Record<string, NotificationIcon> = {
-  'Your profile was viewed': { name: 'eye', tone: APPLICATION_STATUS_TAGS.viewed.tone },
-  "You've been shortlisted": { name: 'star', tone: APPLICATION_STATUS_TAGS.shortlisted.tone },
-  "You're invited to interview": { name: 'calendar', tone: APPLICATION_STATUS_TAGS.interview.tone },
-  'You have an offer': { name: 'trophy', tone: APPLICATION_STATUS_TAGS.offered.tone },
+/** A rejection keeps the neutral icon, to match its neutral title. */
+const ICON_NAMES_BY_STATUS: Partial<Record<ApplicationStatus, IconName>> = {
+  viewed: 'eye',
+  shortlisted: 'star',
+  interview: 'calendar',
+  offered: 'trophy',
 };
 
-export function getNotificationIcon({ kind, title }: Pick<InboxNotification, 'kind' | 'title'>): NotificationIcon {
-  return ICONS_BY_TITLE[title] ?? ICONS_BY_KIND[kind];
+export function getNotificationIcon({ kind, applicationStatus }: InboxNotification): NotificationIcon {
+  const name = applicationStatus && ICON_NAMES_BY_STATUS[applicationStatus];
+  return name ? { name, tone: APPLICATION_STATUS_TAGS[applicationStatus].tone } : ICONS_BY_KIND[kind];
 }

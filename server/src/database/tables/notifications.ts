@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { boolean, date, index, integer, pgEnum, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
-import { applications } from './applications.js';
+import { applications, applicationStatusEnum } from './applications.js';
 import { sessions, users } from './auth.js';
 import { timestampMs } from './column-types.js';
 import { jobs } from './jobs.js';
@@ -30,6 +30,8 @@ export const notifications = pgTable(
     body: text().notNull(),
     jobId: uuid().references(() => jobs.id),
     applicationId: uuid().references(() => applications.id),
+    /** The status that a `status` notification announces. */
+    applicationStatus: applicationStatusEnum(),
     /** The IST date on which the digest's window ends. */
     digestDate: date(),
     /** Best match first. */
