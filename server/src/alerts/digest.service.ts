@@ -61,7 +61,8 @@ export class DigestService {
 
       if (seekerIds.length === SEEKER_BATCH_SIZE) {
         const nextBatch = { windowEnd, afterSeekerId: seekerIds.at(-1) };
-        await this.taskQueueService.enqueueTasks(transaction, DIGEST_BATCH_TASK, [nextBatch], TASK_PRIORITY.low);
+        // At the deliveries' low priority, a worker would scan past every queued delivery to find the next batch.
+        await this.taskQueueService.enqueueTasks(transaction, DIGEST_BATCH_TASK, [nextBatch]);
       }
     });
   }
