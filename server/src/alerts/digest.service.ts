@@ -23,8 +23,8 @@ export const SEEKER_BATCH_SIZE = 200;
 const MAX_DIGEST_JOB_COUNT = 25;
 
 /**
- * The digest covers members too, and leaves out the jobs that a seeker was sent instantly. A job posted just before
- * a purchase or just after an expiry therefore arrives by exactly one route.
+ * Membership is not checked here. Excluding what each seeker already got as an instant alert is enough, and it also
+ * handles a membership that starts or ends inside the window.
  */
 @Injectable()
 export class DigestService {

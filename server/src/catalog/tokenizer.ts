@@ -4,7 +4,7 @@ import { CITY_NAMES_BY_KEY, SKILL_NAMES_BY_KEY, toCatalogKey } from './catalog.j
 export const REMOTE_TERM = 'remote';
 const STOP_WORDS = new Set(['job', 'jobs', 'opening', 'openings', 'in', 'at', 'for', 'with']);
 
-// PostgreSQL's own parser is not used, because it reduces C++ and C# to `c` and drops `IT`.
+// PostgreSQL's own parser is not used, because it cannot tell C, C++ and C# apart, and treats IT as a stop word.
 const WORD_PATTERN = combinePatterns(
   [
     /\.net\b/,
