@@ -1,9 +1,12 @@
 import { useMutation, type UseMutationResult, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { isEqual } from 'es-toolkit';
+import { useEffect } from 'react';
+import { isResourceUnavailable } from '../api/apiError';
 import type { MatchedJobPage, ReportJobRequest, SearchJobsData, SearchPage } from '../api/generated';
 import type { PagedQuery } from '../api/pages';
 import { useApi } from '../context/SessionContext';
 import type { JobFilter, SearchFilter } from '../lib/jobFilter';
+import { invalidateQueries } from './client/queryCache';
 import { queryKeys } from './client/queryKeys';
 import { useApiQuery, usePagedQuery } from './client/useApiQuery';
 import { type CachedJob, findCachedJob, updateCachedJob } from './jobCache';
@@ -46,12 +49,21 @@ export function useDigestJobs(notificationId: string): PagedQuery<MatchedJobPage
 
 export function useJob(jobId: string): UseQueryResult<CachedJob> {
   const queryClient = useQueryClient();
-  return useApiQuery<CachedJob>({
+  const jobQuery = useApiQuery<CachedJob>({
     queryKey: [...queryKeys.job, jobId],
     path: `/jobs/${jobId}`,
     findCachedData: () => findCachedJob(queryClient, jobId),
     meta: { subject: 'this job' },
   });
+
+  const isUnavailable = isResourceUnavailable(jobQuery.error);
+  useEffect(() => {
+    if (isUnavailable) {
+      invalidateQueries(queryClient, queryKeys.jobLists);
+    }
+  }, [isUnavailable, queryClient]);
+
+  return jobQuery;
 }
 
 export function useReportJob(jobId: string): UseMutationResult<unknown, Error, ReportJobRequest> {

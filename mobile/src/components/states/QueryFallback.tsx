@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { getErrorMessage, isResourceUnavailable } from '../../api/apiError';
@@ -13,12 +14,18 @@ interface QueryFallbackProps {
 
 /** Fills the place of a query that has nothing to show: because it is unavailable, offline, failed or loading. */
 export function QueryFallback({ query, skeleton }: QueryFallbackProps): ReactNode {
+  const navigation = useNavigation();
   const isOnline = useIsOnline();
   const errorMessage = query.error ? getErrorMessage(query.error) : '';
   useAnnouncement(errorMessage);
 
+  const retryButton = <Button label="Retry" icon="refresh" isBusy={query.isFetching} onPress={query.refetch} />;
   if (isResourceUnavailable(query.error)) {
-    return <EmptyState icon="eye-off" tone="neutral" title="Not available" message={errorMessage} />;
+    return (
+      <EmptyState icon="eye-off" tone="neutral" title="Not available" message={errorMessage}>
+        {navigation.canGoBack() ? <Button label="Go back" onPress={navigation.goBack} /> : retryButton}
+      </EmptyState>
+    );
   }
   if (!isOnline) {
     return (
@@ -28,7 +35,7 @@ export function QueryFallback({ query, skeleton }: QueryFallbackProps): ReactNod
   if (query.error) {
     return (
       <EmptyState icon="alert-circle" tone="error" title="That didn't load" message={errorMessage}>
-        <Button label="Retry" icon="refresh" isBusy={query.isFetching} onPress={query.refetch} />
+        {retryButton}
       </EmptyState>
     );
   }

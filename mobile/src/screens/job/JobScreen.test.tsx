@@ -52,6 +52,27 @@ describe('the details', () => {
     expect(screen.queryByRole('button', { name: /Apply|Share job|Report job/ })).toBeNull();
   });
 
+  it('are replaced by a button that returns to the feed when the job is gone', async () => {
+    await openJob();
+    api.onGet('/jobs/job-1').reply(404, { message: 'This job is no longer available.' });
+    await pullToRefresh();
+
+    await pressControl('Go back');
+
+    expect(await screen.findByRole('heading', { name: 'Jobs for you' })).toBeOnTheScreen();
+  });
+
+  it('remove the job from the feed when it is gone', async () => {
+    await openJob();
+    api.onGet('/jobs/job-1').reply(404, { message: 'This job is no longer available.' });
+    api.onGet('/feed').reply(200, createPage([]));
+    await pullToRefresh();
+
+    await pressControl('Back');
+
+    expect(await screen.findByText('Add skills to see recommendations')).toBeOnTheScreen();
+  });
+
   it('link to the company and its open jobs', async () => {
     await openJob();
     api.onGet('/companies/company-1').reply(200, createCompany({ responseRate: 86 }));

@@ -43,6 +43,14 @@ describe('starting the app', () => {
     expect(await screen.findByLabelText('E-mail address')).toBeOnTheScreen();
   });
 
+  it('offers Retry for a forbidden profile, because there is no previous screen', async () => {
+    api.onGet('/profile').reply(403, { message: 'This is not available for your type of account.' });
+
+    await renderSignedInApp();
+
+    expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+  });
+
   it('recovers from a render error with the session intact', async () => {
     // React logs every error that a boundary catches.
     jest.spyOn(console, 'error').mockImplementation(noop);
