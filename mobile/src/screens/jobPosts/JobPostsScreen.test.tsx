@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createCompany, createJob } from '../../../test/fixtures';
-import { pressControl } from '../../../test/interactions';
+import { pressControl, pullToRefresh } from '../../../test/interactions';
 import { createDeferredReply, getRequestBodies, mockCompanyJobs } from '../../../test/requests';
 import { advanceTime, api, getLastSnackbar, renderSignedInApp, services } from '../../../test/testApp';
 
@@ -27,6 +27,17 @@ it('tells a suspended company why its jobs are hidden', async () => {
   api.onGet('/company').reply(200, createCompany({ suspended: true }));
 
   await renderSignedInApp({ role: 'recruiter' });
+
+  expect(await screen.findByText(/^Your company is suspended/)).toBeOnTheScreen();
+});
+
+it('shows a new suspension after a refresh', async () => {
+  mockCompanyJobs([createJob()]);
+  await renderSignedInApp({ role: 'recruiter' });
+  await screen.findByText('Platform Engineer');
+  api.onGet('/company').reply(200, createCompany({ suspended: true }));
+
+  await pullToRefresh();
 
   expect(await screen.findByText(/^Your company is suspended/)).toBeOnTheScreen();
 });

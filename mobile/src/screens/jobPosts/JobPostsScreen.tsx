@@ -45,13 +45,17 @@ export function JobPostsScreen(): React.JSX.Element {
   const navigation = useNavigation();
   const selectedStatus = useRoute<BottomTabScreenProps<TabParamList, 'Jobs'>['route']>().params?.status ?? 'open';
   const jobsQuery = useCompanyJobs(selectedStatus);
-  const isSuspended = useOwnedCompany().data?.suspended;
+  const companyQuery = useOwnedCompany();
   const [managedJob, setManagedJob] = useState<CompanyJob | null>(null);
   // Every list carries all three counts. Those of the open jobs cover a segment that is loading or outdated.
   const openJobsQuery = useCompanyJobs('open');
   const latestQuery = jobsQuery.dataUpdatedAt > openJobsQuery.dataUpdatedAt ? jobsQuery : openJobsQuery;
   const statusCounts = latestQuery.data?.pages[0]?.statusCounts;
 
+  const refetchScreen: typeof jobsQuery.refetch = (options) => {
+    void companyQuery.refetch(options);
+    return jobsQuery.refetch(options);
+  };
   const openJob = (job: CompanyJob): void =>
     job.status === 'draft'
       ? navigation.navigate('JobEditor', { job })
@@ -70,8 +74,8 @@ export function JobPostsScreen(): React.JSX.Element {
         />
         <PagedList
           key={selectedStatus}
-          query={jobsQuery}
-          header={isSuspended && <SuspensionNotice />}
+          query={{ ...jobsQuery, refetch: refetchScreen }}
+          header={companyQuery.data?.suspended && <SuspensionNotice />}
           renderItem={(job) => (
             <JobPostCard job={job} onPress={() => openJob(job)} onManage={() => setManagedJob(job)} />
           )}
