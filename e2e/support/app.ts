@@ -85,6 +85,16 @@ export class App {
       .toBe(true);
   }
 
+  /** Returns the pixels from the bottom of the snackbar that shows `text` down to the top of the control. */
+  async measureSnackbarGap(text: string, controlName: ControlName): Promise<number> {
+    const snackbarBox = await this.page.getByRole('alert').filter({ hasText: text }).boundingBox();
+    const controlBox = await this.getControl(controlName).boundingBox();
+    if (!snackbarBox || !controlBox) {
+      throw new Error(`The snackbar "${text}" or the control "${String(controlName)}" is not visible.`);
+    }
+    return controlBox.y - (snackbarBox.y + snackbarBox.height);
+  }
+
   async typeSkill(label: string, skill: string): Promise<void> {
     await this.getField(label).fill(skill);
     await this.getField(label).press('Enter');

@@ -51,3 +51,26 @@ test("a new recruiter posts a job and shortlists its applicant, and the seeker's
     /Shortlisted.*We will call you on Monday/,
   ]);
 });
+
+test('the snackbar for a status change is above the later status buttons', async ({ api, app }) => {
+  const recruiter = await api.createRecruiter();
+  const seeker = await api.createSeeker({ name: 'Asha Kulkarni' });
+  await api.createApplication(seeker, await api.createJob({ title: 'Java Developer' }, recruiter));
+  await app.openAs(recruiter);
+
+  await app.tapControls(/^Java Developer/, /^Asha Kulkarni/, 'Shortlist', 'Yes, shortlist');
+
+  expect(await app.measureSnackbarGap('moved to Shortlisted', 'Make an offer')).toBeGreaterThanOrEqual(0);
+});
+
+test('the snackbar for a closed job is above the floating button', async ({ api, app }) => {
+  const recruiter = await api.createRecruiter();
+  await api.createJob({ title: 'Java Developer' }, recruiter);
+  await app.openAs(recruiter);
+
+  await app.tapControls('Manage Java Developer', 'Close job');
+  await app.getText('Close this job?').waitFor();
+  await app.getControl('Close job').last().tap();
+
+  expect(await app.measureSnackbarGap('Job closed.', 'Post a job')).toBeGreaterThanOrEqual(0);
+});

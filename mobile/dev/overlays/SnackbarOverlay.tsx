@@ -28,13 +28,14 @@ export function SnackbarOverlay(): React.JSX.Element | null {
     return null;
   }
 
+  const bottom = insets.bottom + sizes.actionBar + (message.bottomOffset ?? 0) + spacing.xs;
   const runAction = (): void => {
     setContent(null);
     message.action?.onPress();
   };
 
   return (
-    <View role="alert" style={[styles.snackbar, { bottom: insets.bottom + sizes.actionBar + spacing.xs }]}>
+    <View role="alert" style={[styles.snackbar, { bottom }]}>
       <AppText variant="label" weight="regular" style={styles.text}>
         {message.text}
       </AppText>

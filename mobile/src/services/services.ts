@@ -36,6 +36,8 @@ export interface Sharing {
 export interface SnackbarMessage {
   text: string;
   action?: { label: string; onPress: () => void };
+  /** Raises the message by this many points, to clear a floating button or an action bar's extra row. */
+  bottomOffset?: number;
 }
 
 export interface Snackbar {

@@ -7,7 +7,7 @@ import { TextButton } from '../../components/base/TextButton';
 import { ActionBar } from '../../components/screen/ActionBar';
 import { useServices } from '../../context/ServicesContext';
 import { useChangeApplicantStatus } from '../../data/applicants';
-import { spacing } from '../../theme';
+import { sizes, spacing } from '../../theme';
 import { APPLICANT_STATUS_TAGS, FORWARD_ACTIONS, REJECT_ACTION, type StatusAction } from './applicantLabels';
 import { StatusChangeSheet } from './StatusChangeSheet';
 
@@ -38,7 +38,10 @@ export function StatusActionBar({ applicant, onOpenNext }: StatusActionBarProps)
     changeStatus.mutateAsync(change, {
       onSuccess({ status }) {
         setChosenAction(null);
-        snackbar.showMessage({ text: `${profile.name} moved to ${APPLICANT_STATUS_TAGS[status].label}.` });
+        snackbar.showMessage({
+          text: `${profile.name} moved to ${APPLICANT_STATUS_TAGS[status].label}.`,
+          bottomOffset: sizes.touchTarget,
+        });
       },
     });
 

@@ -6,6 +6,7 @@ import { useSubmit } from '../../data/client/useSubmit';
 import { type OwnedJob, useDeleteDraft, useSaveJob, useShareJob } from '../../data/jobPosts';
 import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import type { Confirmation } from '../../services/services';
+import { sizes } from '../../theme';
 
 const OFFLINE_MESSAGE = 'Connect to change this job';
 
@@ -36,7 +37,7 @@ export function JobActionsSheet({ job, onClose }: { job: OwnedJob; onClose: () =
     action();
   };
   const createSuccessOptions = (text: string): { onSuccess: () => void } => ({
-    onSuccess: closeAndRun(() => snackbar.showMessage({ text })),
+    onSuccess: closeAndRun(() => snackbar.showMessage({ text, bottomOffset: sizes.control })),
   });
   const closeJob = useSubmit(() => saveJob.mutateAsync({ status: 'closed' }, createSuccessOptions('Job closed.')));
   const reopenJob = useSubmit(() => saveJob.mutateAsync({ status: 'open' }, createSuccessOptions('Job reopened.')));

@@ -17,6 +17,7 @@ import { useSaveJob } from '../../data/jobPosts';
 import { useEditorExit } from '../../hooks/useEditorExit';
 import { useServerErrors } from '../../hooks/useServerErrors';
 import type { ScreenProps } from '../../navigation/routes';
+import { sizes } from '../../theme';
 import { JobFields } from './JobFields';
 import { draftJobSchema, type JobForm, publishedJobSchema, toJobValues } from './jobForm';
 
@@ -46,7 +47,7 @@ export function JobEditorScreen({ navigation, route }: ScreenProps<'JobEditor'>)
     schemaRef.current = status === 'draft' ? draftJobSchema : publishedJobSchema;
     return form.handleSubmit(async (fields) => {
       await saveJob.mutateAsync({ ...fields, status });
-      snackbar.showMessage({ text: successMessage });
+      snackbar.showMessage({ text: successMessage, bottomOffset: sizes.control });
     }, showFirstError)();
   });
 

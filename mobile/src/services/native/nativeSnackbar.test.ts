@@ -22,6 +22,14 @@ it("adds the keyboard's height to the margin on iOS only", () => {
   expect(marginBottom - sizes.actionBar).toBe(Platform.select({ ios: 336, android: 0 }));
 });
 
+it('adds bottomOffset to the margin', () => {
+  nativeSnackbar.showMessage({ text: 'Saved.' });
+  nativeSnackbar.showMessage({ text: 'Saved.', bottomOffset: 44 });
+
+  const [[defaultOptions], [offsetOptions]] = Snackbar.show.mock.calls;
+  expect(offsetOptions.marginBottom - defaultOptions.marginBottom).toBe(44);
+});
+
 it('announces the text on iOS only', () => {
   nativeSnackbar.showMessage({ text: 'Saved.' });
 

@@ -10,13 +10,13 @@ const MAX_LINE_COUNT = 4;
 let hasAction = false;
 
 export const nativeSnackbar: Snackbar = {
-  showMessage({ text, action }) {
+  showMessage({ text, action, bottomOffset = 0 }) {
     hasAction = action !== undefined;
     NativeSnackbar.show({
       text,
       numberOfLines: MAX_LINE_COUNT,
       duration: action ? ACTION_DURATION_MS : NativeSnackbar.LENGTH_LONG,
-      marginBottom: sizes.actionBar + getBottomInset(),
+      marginBottom: sizes.actionBar + bottomOffset + getBottomInset(),
       textColor: snackbarColors.text,
       backgroundColor: snackbarColors.background,
       action: action && { text: action.label, textColor: snackbarColors.action, onPress: action.onPress },
