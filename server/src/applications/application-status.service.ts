@@ -40,7 +40,7 @@ export class ApplicationStatusService {
       return this.recordAllowedChanges(transaction, rows, actor, change);
     });
     if (changedRows.length === 0) {
-      throw new ConflictException('This application has already moved on, so refresh to see its status.');
+      throw new ConflictException("This application's status has already changed.");
     }
     return getSingleRow(await this.addState(changedRows, actor));
   }
